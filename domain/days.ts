@@ -1,0 +1,51 @@
+import {
+  addDays,
+  format,
+  isValid,
+  lightFormat,
+  parseISO,
+  startOfISOWeek,
+} from 'date-fns';
+
+/** A local calendar day, `YYYY-MM-DD`. Days compare and sort as text. */
+export type Day = string;
+
+export const dayOf = (time: Date | number): Day =>
+  lightFormat(time, 'yyyy-MM-dd');
+
+/** Noon, because some zones skip midnight when their clocks change. */
+export const noonOf = (day: Day) => parseISO(`${day}T12:00`);
+
+export const isDay = (text: unknown): text is Day =>
+  typeof text === 'string' &&
+  /^(?:19|2\d)\d\d-\d\d-\d\d$/.test(text) &&
+  isValid(noonOf(text));
+
+export const shiftDay = (day: Day, by: number) =>
+  dayOf(addDays(noonOf(day), by));
+
+/** Monday to Sunday. */
+export function weekOf(day: Day): Day[] {
+  const monday = dayOf(startOfISOWeek(noonOf(day)));
+  return Array.from({ length: 7 }, (_, index) => shiftDay(monday, index));
+}
+
+export const formatDay = (day: Day, pattern: string) =>
+  format(noonOf(day), pattern);
+
+function nearName(day: Day, today: Day): string | null {
+  if (day === today) return 'Today';
+  if (day === shiftDay(today, -1)) return 'Yesterday';
+  return day === shiftDay(today, 1) ? 'Tomorrow' : null;
+}
+
+const dateText = (day: Day, today: Day) =>
+  formatDay(day, day.startsWith(today.slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
+
+/** "Today, 7 Jan" or "Mon, 4 Jan". */
+export const dayTitle = (day: Day, today: Day) =>
+  `${nearName(day, today) ?? formatDay(day, 'EEE')}, ${dateText(day, today)}`;
+
+/** "Today" or "4 Jan". */
+export const dayName = (day: Day, today: Day) =>
+  nearName(day, today) ?? dateText(day, today);
