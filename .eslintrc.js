@@ -28,7 +28,10 @@ const forbid = (files, ...patterns) => ({
   files,
   excludedFiles: ['*.test.*'],
   rules: {
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [STAND_INS, ...patterns] }],
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [STAND_INS, ...patterns] },
+    ],
   },
 });
 
@@ -45,7 +48,10 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx', '*.mts'],
       parser: '@typescript-eslint/parser',
-      rules: { '@typescript-eslint/no-explicit-any': 'error', 'no-undef': 'off' },
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        'no-undef': 'off',
+      },
     },
     { files: ['src/**', 'domain/**'], rules: { 'no-console': 'error' } },
     forbid(['./index.js', 'App.tsx', 'web/**', 'src/native/**'], SERVER),

@@ -51,12 +51,18 @@ export const ACCOUNT_DELETED = 'account_deleted';
 export const FOOD_NOT_FOUND = 'food_not_found';
 
 /** The API's first path segments. Every other address is the web app's. */
-export const API_PATHS = /^\/(?:auth|foods|sync|subscription|account|health)(?:[/?]|$)/;
+export const API_PATHS =
+  /^\/(?:auth|foods|sync|subscription|account|health)(?:[/?]|$)/;
 
 export const PRODUCT_IDS = ['monthly', 'yearly'] as const;
 export type ProductId = (typeof PRODUCT_IDS)[number];
 
-export const SUBSCRIPTION_STATUSES = ['active', 'expired', 'grace', 'revoked'] as const;
+export const SUBSCRIPTION_STATUSES = [
+  'active',
+  'expired',
+  'grace',
+  'revoked',
+] as const;
 
 export interface Subscription {
   productId: ProductId;
@@ -73,7 +79,10 @@ export interface Purchase extends Subscription {
 export const EXPORT_FORMATS = ['json', 'csv'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export const EXPORT_FILES: Record<ExportFormat, { name: string; type: string }> = {
+export const EXPORT_FILES: Record<
+  ExportFormat,
+  { name: string; type: string }
+> = {
   json: { name: 'gramsmith-account.json', type: 'application/json' },
   csv: { name: 'gramsmith-log.csv', type: 'text/csv' },
 };

@@ -33,7 +33,9 @@ function expandUpcE(code: string): string {
 
 /** Eight digits may be an EAN-8 or a UPC-E, so both are tried. */
 export function gtinsToTry(digits: string): string[] {
-  const spellings = /^[01]\d{7}$/.test(digits) ? [digits, expandUpcE(digits)] : [digits];
+  const spellings = /^[01]\d{7}$/.test(digits)
+    ? [digits, expandUpcE(digits)]
+    : [digits];
   return spellings.map(gtinOf);
 }
 

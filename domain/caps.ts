@@ -1,5 +1,5 @@
 import type { User } from './api';
-import { type Day, shiftDay } from './days';
+import { shiftDay, type Day } from './days';
 import { byCreation, type Instant } from './records';
 
 /** Live records that a free account may edit. */

@@ -1,6 +1,14 @@
 import type { Day } from './days';
 import { dailyGoalOn, slotGoalOn } from './goals';
-import { type Macros, NO_GOAL, totalOf, type Totals } from './macros';
+import {
+  byMacro,
+  hasGoal,
+  NO_MACROS,
+  remainingOf,
+  totalOf,
+  type Macros,
+  type Totals,
+} from './macros';
 import {
   byCreation,
   type DailyGoal,
@@ -74,7 +82,7 @@ export function layOutDay(
   const other = {
     slotId: null,
     name: OTHER_SLOT_NAME,
-    target: NO_GOAL,
+    target: NO_MACROS,
     ...holding(entries.filter(entry => !shownIds.has(entry.slotId))),
   };
   return {
@@ -89,3 +97,23 @@ export function layOutDay(
 /** An unknown or retired slot is Other. */
 export const slotIn = (log: DayLog, slotId: string | null) =>
   log.slots.find(slot => slot.slotId === slotId) ?? log.other;
+
+export const tallyWith = ({ target, actual }: Tally, added: Macros): Tally => ({
+  target,
+  actual: totalOf([actual, added]),
+});
+
+/** What a slot is measured against: its own goal, or the day's where it has none. */
+export function budgetFor(
+  log: DayLog,
+  slotId: string | null,
+): Tally & { name: string } {
+  const slot = slotIn(log, slotId);
+  return hasGoal(slot.target) ? slot : { ...log, name: 'the day' };
+}
+
+/** What is left, as a goal for something more to eat. */
+export function goalLeftIn({ target, actual }: Tally): Macros {
+  const remaining = remainingOf(target, actual);
+  return byMacro(macro => remaining[macro] && Math.max(remaining[macro], 0));
+}

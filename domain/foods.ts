@@ -2,8 +2,8 @@ import { v5 as uuidFromName } from 'uuid';
 import { convertAmount } from './conversion';
 import { sum } from './decimal';
 import { LIMITS } from './limits';
-import { macrosOf, MACROS } from './macros';
-import { type Food, type FoodSnapshot, instantOf } from './records';
+import { MACROS, macrosOf } from './macros';
+import { instantOf, type Food, type FoodSnapshot } from './records';
 import type { Servable } from './serving';
 import { shorten } from './text';
 
@@ -20,7 +20,15 @@ export const editedCopyId = (originalId: string) =>
 
 export function snapshotOf(food: FoodSnapshot): FoodSnapshot {
   const { name, brand, refAmount, unit, gramsPerUnit, measures } = food;
-  return { name, brand, refAmount, unit, gramsPerUnit, measures, ...macrosOf(food) };
+  return {
+    name,
+    brand,
+    refAmount,
+    unit,
+    gramsPerUnit,
+    measures,
+    ...macrosOf(food),
+  };
 }
 
 /** Owner and stamp are filled in when, and if, the food is saved. */

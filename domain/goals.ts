@@ -1,5 +1,5 @@
 import type { Day } from './days';
-import { type Macros, macrosOf, NO_GOAL, type Totals } from './macros';
+import { macrosOf, NO_MACROS, type Macros, type Totals } from './macros';
 import {
   compareText,
   type DailyGoal,
@@ -14,7 +14,9 @@ const newestFirst = <T extends { effectiveFrom: Day }>(goals: readonly T[]) =>
 export function dailyGoalOn(goals: readonly DailyGoal[], day: Day): Macros {
   const sorted = newestFirst(goals);
   return macrosOf(
-    sorted.find(goal => goal.effectiveFrom <= day) ?? sorted.at(-1) ?? NO_GOAL,
+    sorted.find(goal => goal.effectiveFrom <= day) ??
+      sorted.at(-1) ??
+      NO_MACROS,
   );
 }
 
@@ -27,7 +29,7 @@ export function slotGoalOn(
   const begun = goals.filter(
     goal => goal.slotId === slotId && goal.effectiveFrom <= day,
   );
-  return macrosOf(newestFirst(begun)[0] ?? NO_GOAL);
+  return macrosOf(newestFirst(begun)[0] ?? NO_MACROS);
 }
 
 /** The date is the id, so two changes on one date make one record. */

@@ -9,7 +9,7 @@ export type Totals = Record<Macro, number>;
 
 export const MACRO_STEP = 0.1;
 export const KCAL_PER_GRAM: Totals = { protein: 4, carb: 4, fat: 9 };
-export const NO_GOAL: Macros = { protein: null, carb: null, fat: null };
+export const NO_MACROS: Macros = { protein: null, carb: null, fat: null };
 export const MACRO_LABELS: Record<Macro, string> = {
   protein: 'Protein',
   carb: 'Carbs',

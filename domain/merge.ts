@@ -1,4 +1,4 @@
-import { type Instant, instantOf } from './records';
+import { instantOf, type Instant } from './records';
 
 /** The server refuses a stamp further ahead than this. */
 export const CLOCK_SLACK_MS = 5 * 60_000;

@@ -110,16 +110,12 @@ export type Version<T extends RecordType = RecordType> = {
   [K in T]: { type: K; id: string; updatedAt: Instant; data: RecordData[K] };
 }[T];
 
-export interface Deletion<T extends RecordType = RecordType> {
-  type: T;
-  id: string;
-  updatedAt: Instant;
-  deleted: true;
-}
+export type Deletion<T extends RecordType = RecordType> = {
+  [K in T]: { type: K; id: string; updatedAt: Instant; deleted: true };
+}[T];
 
 export type Change<T extends RecordType = RecordType> =
-  | Version<T>
-  | Deletion<T>;
+  Version<T> | Deletion<T>;
 
 /** A change before the device has stamped it. Null data deletes. */
 export type Edit = {
@@ -143,6 +139,9 @@ export const slotGoalId = (goal: Pick<SlotGoal, 'slotId' | 'effectiveFrom'>) =>
 
 export const keyOf = ({ type, id }: { type: string; id: string }) =>
   `${type}:${id}`;
+
+export const deletionOf = ({ type, id }: RecordKey, updatedAt: Instant) =>
+  ({ type, id, updatedAt, deleted: true }) as Deletion;
 
 export const instantOf = (time: Date | number): Instant =>
   new Date(time).toISOString();

@@ -1,13 +1,7 @@
-import { convertAmount, type Measured, unitRatio } from './conversion';
+import { convertAmount, unitRatio, type Measured } from './conversion';
 import { roundTo } from './decimal';
 import { LIMITS, spellLimit } from './limits';
-import {
-  byMacro,
-  type Macro,
-  MACRO_STEP,
-  MACROS,
-  type Macros,
-} from './macros';
+import { byMacro, MACRO_STEP, MACROS, type Macro, type Macros } from './macros';
 import { unitName, unitStep } from './units';
 
 /** A typed or multiplied amount keeps three decimals. */
@@ -101,6 +95,38 @@ export function restateAmount(
   );
 }
 
+/** The shortest driver target that gives this amount, to its step. Null when none can. */
+export function driverGramsFor(
+  food: Servable,
+  driverMacro: Macro,
+  amount: number,
+  unit: string,
+): number | null {
+  const wanted = roundTo(amount, unitStep(unit));
+  const exact = convertAmount(food, wanted, unit, food.unit)
+    ?.times(food[driverMacro] ?? 0)
+    .div(food.refAmount);
+  if (!exact) return null;
+  const givesAmount = (driverGrams: number) => {
+    const serving = computeServing(food, {
+      mode: 'driver',
+      driverMacro,
+      driverGrams,
+      unit,
+    });
+    return (
+      driverGrams <= LIMITS.goalGrams &&
+      'amount' in serving &&
+      serving.amount === wanted
+    );
+  };
+  return (
+    [1, 2, 3, 6]
+      .map(places => exact.toDecimalPlaces(places).toNumber())
+      .find(givesAmount) ?? null
+  );
+}
+
 export const noMacroMessage = (macro: string) =>
   `This food has no ${macro} to target`;
 
@@ -125,7 +151,12 @@ export interface Portion {
   driverGrams: number | null;
 }
 
-export function askOf({ amount, unit, driverMacro, driverGrams }: Portion): Ask {
+export function askOf({
+  amount,
+  unit,
+  driverMacro,
+  driverGrams,
+}: Portion): Ask {
   return driverMacro && driverGrams
     ? { mode: 'driver', driverMacro, driverGrams, unit }
     : { mode: 'amount', amount, unit };

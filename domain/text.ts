@@ -29,3 +29,7 @@ export function shorten(text: string, limit: number): string {
     ...characters.slice(head + 1 - limit),
   ].join('');
 }
+
+/** A name as a notice mentions it, cut at a word. */
+export const briefly = (name: string) =>
+  name.replace(/^(?=.{37})(.{12,35}(?=,)|.{12,35}(?= )|.{35}).*/u, '$1…');

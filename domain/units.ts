@@ -32,7 +32,8 @@ const SPELLINGS = new Map(
 );
 
 /** Sizes and abbreviations: "2 large", never "2 larges". */
-const HAS_NO_PLURAL = /\b(?:small|medium|large|jumbo|mini|whole|regular|kg|mg|lb|[cd]?l|oz|g)$/;
+const HAS_NO_PLURAL =
+  /\b(?:small|medium|large|jumbo|mini|whole|regular|kg|mg|lb|[cd]?l|oz|g)$/;
 
 export const STANDARD_UNITS = [...STANDARD.keys()];
 

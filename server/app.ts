@@ -23,7 +23,11 @@ export function createApp(services: ServerServices) {
   });
   app.onError(answerFailure(services.log));
   app.notFound(() => {
-    throw new ApiError(404, 'no_such_route', 'There is nothing at this address');
+    throw new ApiError(
+      404,
+      'no_such_route',
+      'There is nothing at this address',
+    );
   });
 
   app.get('/health', async context => {

@@ -12,7 +12,11 @@ export function createSmtpMailer(url: string, from: string): Mailer {
   });
   return {
     async send({ to, ...mail }) {
-      await transport.sendMail({ ...mail, from, to: { name: '', address: to } });
+      await transport.sendMail({
+        ...mail,
+        from,
+        to: { name: '', address: to },
+      });
     },
   };
 }

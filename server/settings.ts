@@ -21,18 +21,32 @@ const server = database.shape({
   ),
   MAIL_FROM: required(),
   AUTH_SECRET: required().min(32, 'AUTH_SECRET needs 32 characters or more.'),
-  PORT: yup.number().typeError(BAD_PORT).integer(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT).default(8787),
+  PORT: yup
+    .number()
+    .typeError(BAD_PORT)
+    .integer(BAD_PORT)
+    .min(0, BAD_PORT)
+    .max(65535, BAD_PORT)
+    .default(8787),
   HOST: yup.string().default('127.0.0.1'),
   TRUSTED_PROXIES: yup.string().default(''),
-  LOG_LEVEL: yup.string().oneOf(['info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: yup
+    .string()
+    .oneOf(['info', 'warn', 'error', 'silent'])
+    .default('info'),
 });
 
 export type Settings = yup.InferType<typeof server>;
 type Environment = Record<string, string | undefined>;
 
-function read<S extends yup.AnyObjectSchema>(schema: S, environment: Environment): yup.InferType<S> {
+function read<S extends yup.AnyObjectSchema>(
+  schema: S,
+  environment: Environment,
+): yup.InferType<S> {
   const names = Object.keys(schema.fields);
-  const given = Object.fromEntries(names.map(name => [name, environment[name] || undefined]));
+  const given = Object.fromEntries(
+    names.map(name => [name, environment[name] || undefined]),
+  );
   const problems = names.flatMap(name => {
     const checked = check(schema.pick([name]), given);
     return 'problem' in checked ? [checked.problem] : [];
@@ -41,7 +55,8 @@ function read<S extends yup.AnyObjectSchema>(schema: S, environment: Environment
   return schema.cast(given);
 }
 
-export const readSettings = (environment: Environment) => read(server, environment);
+export const readSettings = (environment: Environment) =>
+  read(server, environment);
 
 export const readDatabaseUrl = (environment: Environment) =>
   read(database, environment).DATABASE_URL;

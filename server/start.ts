@@ -52,11 +52,13 @@ export async function startServer(settings: Settings, options: ServerOptions) {
   if (options.webRoot) app.route('/', webAppRoutes(options.webRoot));
 
   const server = createServer(getRequestListener(app.fetch));
-  await once(server.listen(settings.PORT, settings.HOST), 'listening').catch(() => {
-    throw new SetupError(
-      `Can’t listen on ${settings.HOST}:${settings.PORT}: set HOST and PORT to a free address.`,
-    );
-  });
+  await once(server.listen(settings.PORT, settings.HOST), 'listening').catch(
+    () => {
+      throw new SetupError(
+        `Can’t listen on ${settings.HOST}:${settings.PORT}: set HOST and PORT to a free address.`,
+      );
+    },
+  );
   const url = `http://${settings.HOST}:${(server.address() as AddressInfo).port}`;
   log.info(`Gramsmith is listening at ${url}`);
 
@@ -71,7 +73,10 @@ export async function startServer(settings: Settings, options: ServerOptions) {
     closing.abort();
     // A connection kept alive would otherwise outstay its last reply.
     const drain = setInterval(() => server.closeIdleConnections(), 50);
-    const cutOff = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const cutOff = setTimeout(
+      () => server.closeAllConnections(),
+      SHUTDOWN_GRACE_MS,
+    );
     await once(server.close(), 'close');
     clearInterval(drain);
     clearTimeout(cutOff);

@@ -3,9 +3,10 @@ import { barcodeDigits, isBarcode, NOT_A_BARCODE } from '../barcodes';
 import { withOwnUnit } from '../conversion';
 import { foodFromSnapshot, macrosOutweigh } from '../foods';
 import { LIMITS } from '../limits';
-import { byMacro, type Macro, NO_GOAL } from '../macros';
+import { byMacro, NO_MACROS, type Macro } from '../macros';
 import { fieldText, numberIn } from '../numbers';
 import type { DefaultUnit, Food } from '../records';
+import type { Servable } from '../serving';
 import { tidyText } from '../text';
 import { formatAmount, normaliseUnit, unitKind } from '../units';
 import { AMOUNT_RULE, numberField, textField, typedField } from './fields';
@@ -13,7 +14,10 @@ import { AMOUNT_RULE, numberField, textField, typedField } from './fields';
 /** The unit picker's choice for a word of the user's own. */
 export const OTHER_UNIT = '…';
 
-export interface FoodForm extends Record<Macro, { grams: string; notCounted: boolean }> {
+export interface FoodForm extends Record<
+  Macro,
+  { grams: string; notCounted: boolean }
+> {
   name: string;
   brand: string;
   refAmount: string;
@@ -23,10 +27,16 @@ export interface FoodForm extends Record<Macro, { grams: string; notCounted: boo
   barcode: string;
 }
 
-export const unitNameField = textField(LIMITS.unit, 'Name the unit, like slice');
+export const unitNameField = textField(
+  LIMITS.unit,
+  'Name the unit, like slice',
+);
 
 export const unitInForm = (form: Pick<FoodForm, 'unit' | 'otherUnit'>) =>
   form.unit === OTHER_UNIT ? normaliseUnit(form.otherUnit) : form.unit;
+
+export const usualReference = (unit: string) =>
+  unit === 'g' || unit === 'ml' ? 100 : 1;
 
 export const blankFood = (id: string, unit: DefaultUnit): Food =>
   foodFromSnapshot(
@@ -34,11 +44,11 @@ export const blankFood = (id: string, unit: DefaultUnit): Food =>
     {
       name: '',
       brand: null,
-      refAmount: unit === 'g' ? 100 : 1,
+      refAmount: usualReference(unit),
       unit,
       gramsPerUnit: null,
       measures: [],
-      ...NO_GOAL,
+      ...NO_MACROS,
     },
     'custom',
   );
@@ -66,7 +76,8 @@ export function foodFromForm(form: FoodForm, before: Food): Food {
     name: tidyText(form.name),
     brand: tidyText(form.brand) || null,
     refAmount: numberIn(form.refAmount) ?? 0,
-    gramsPerUnit: unitKind(unit) === 'mass' ? null : numberIn(form.gramsPerUnit),
+    gramsPerUnit:
+      unitKind(unit) === 'mass' ? null : numberIn(form.gramsPerUnit),
     barcode: barcodeDigits(form.barcode) || null,
     ...byMacro(macro =>
       form[macro].notCounted ? null : numberIn(form[macro].grams),
@@ -74,7 +85,7 @@ export function foodFromForm(form: FoodForm, before: Food): Food {
   };
 }
 
-export const weightProblem = (food: Food) =>
+export const weightProblem = (food: Servable) =>
   macrosOutweigh(food)
     ? `These macros weigh more than ${formatAmount(food.refAmount, food.unit)} of the food. Check them and the reference amount.`
     : null;

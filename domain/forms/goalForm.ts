@@ -1,16 +1,19 @@
 import * as yup from 'yup';
 import { roundTo } from '../decimal';
 import { LIMITS } from '../limits';
-import { byMacro, type Macro, MACRO_STEP, type Macros } from '../macros';
+import { byMacro, MACRO_STEP, type Macro, type Macros } from '../macros';
 import { fieldText, numberIn } from '../numbers';
 import { numberField } from './fields';
 
 export type GoalForm = Record<Macro, string>;
 
 export const goalFields = (options: { optional: boolean }) =>
-  byMacro(() => numberField({ most: LIMITS.goalGrams, zero: true, ...options }));
+  byMacro(() =>
+    numberField({ most: LIMITS.goalGrams, zero: true, ...options }),
+  );
 
 export const dailyGoalForm = yup.object(goalFields({ optional: false }));
+export const mealGoalForm = yup.object(goalFields({ optional: true }));
 
 export const goalToForm = (goal: Macros): GoalForm =>
   byMacro(macro => fieldText(goal[macro]));

@@ -1,20 +1,19 @@
 import { LIMITS } from '../limits';
 import { byMacro, MACROS } from '../macros';
 import {
-  type Change,
   DEFAULT_UNITS,
   FOOD_SOURCES,
-  type Instant,
   ITEM_MODES,
-  type RecordData,
-  type RecordType,
   SETTINGS_ID,
   slotGoalId,
+  type Change,
+  type Instant,
+  type RecordData,
+  type RecordType,
 } from '../records';
 import {
   anyText,
   check,
-  type Checked,
   choice,
   day,
   flag,
@@ -25,6 +24,7 @@ import {
   shape,
   text,
   uuid,
+  type Checked,
 } from './fields';
 
 const MOST_ORDER = 1_000_000;
@@ -184,7 +184,10 @@ const CHECKERS: { [T in RecordType]: Checker<T> } = {
       items: meal.items
         .map(item => ({
           ...item,
-          ...(item.mode === 'amount' && { driverMacro: null, driverGrams: null }),
+          ...(item.mode === 'amount' && {
+            driverMacro: null,
+            driverGrams: null,
+          }),
           mealId: id,
         }))
         .sort((a, b) => a.order - b.order),

@@ -7,7 +7,18 @@ import type { ServerServices } from '../services';
 import type { Account } from '../stores';
 import { userOf } from './user';
 
-const COLUMNS = ['Date', 'Meal', 'Food', 'Brand', 'Amount', 'Unit', 'Protein (g)', 'Carbs (g)', 'Fat (g)', 'Calories (kcal)'];
+const COLUMNS = [
+  'Date',
+  'Meal',
+  'Food',
+  'Brand',
+  'Amount',
+  'Unit',
+  'Protein (g)',
+  'Carbs (g)',
+  'Fat (g)',
+  'Calories (kcal)',
+];
 
 /** The log, a row per food. A macro that is not counted is an empty cell. */
 export async function* exportCsv({ stores }: ServerServices, account: Account) {
@@ -41,7 +52,10 @@ export async function* exportCsv({ stores }: ServerServices, account: Account) {
   }
 }
 
-export async function* exportJson({ stores, now }: ServerServices, account: Account) {
+export async function* exportJson(
+  { stores, now }: ServerServices,
+  account: Account,
+) {
   const head = JSON.stringify({
     exportedAt: instantOf(now()),
     user: userOf(account, now()),

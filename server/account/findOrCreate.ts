@@ -16,7 +16,10 @@ export async function findOrCreateAccount(
   if (known) return known;
 
   for (let life = 0; ; life++) {
-    const id = uuidFromName(keyedHash(authSecret, 'account', `${life}:${email}`), NIL);
+    const id = uuidFromName(
+      keyedHash(authSecret, 'account', `${life}:${email}`),
+      NIL,
+    );
     if (!(await accounts.wasRemoved(id))) {
       await accounts.add({ id, email, createdAt: instantOf(now()) });
       return id;

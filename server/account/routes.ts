@@ -15,7 +15,9 @@ export const accountRoutes = (services: ServerServices) =>
     .get('/export', context => {
       const { format } = readQuery(context, exportQuery);
       const { name, type } = EXPORT_FILES[format];
-      const text = NodeStream.from(WRITERS[format](services, context.var.account)) as ReadableStream<string>;
+      const text = NodeStream.from(
+        WRITERS[format](services, context.var.account),
+      ) as ReadableStream<string>;
       return context.body(text.pipeThrough(new TextEncoderStream()), 200, {
         'Content-Type': `${type}; charset=utf-8`,
         'Content-Disposition': `attachment; filename="${name}"`,

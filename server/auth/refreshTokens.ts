@@ -16,7 +16,11 @@ export function userIdIn(token: string): string | null {
   return isUuid(userId) ? userId : null;
 }
 
-export function createRefreshTokens({ stores, authSecret, now }: ServerServices) {
+export function createRefreshTokens({
+  stores,
+  authSecret,
+  now,
+}: ServerServices) {
   const hash = (token: string) => keyedHash(authSecret, 'refresh', token);
   const idOf = (token: string) => hash(familyOf(token));
   const expiry = () => instantOf(now() + REFRESH_LIFETIME_S * 1000);

@@ -19,7 +19,10 @@ export const notSignedIn = () =>
  * Only a deliberate deletion tells devices to clear their data. An account
  * that a restored backup lacks is signed in again, and its devices refill it.
  */
-export async function existingAccount(accounts: AccountStore, id: string | null): Promise<Account> {
+export async function existingAccount(
+  accounts: AccountStore,
+  id: string | null,
+): Promise<Account> {
   if (!id) throw notSignedIn();
   const account = await accounts.get(id);
   if (account) return account;
@@ -28,15 +31,26 @@ export async function existingAccount(accounts: AccountStore, id: string | null)
     : notSignedIn();
 }
 
-export function requireAccount({ stores }: ServerServices, accessTokens: AccessTokens) {
-  const limiter = new RateLimiterMemory({ points: REQUESTS_PER_MINUTE, duration: 60 });
+export function requireAccount(
+  { stores }: ServerServices,
+  accessTokens: AccessTokens,
+) {
+  const limiter = new RateLimiterMemory({
+    points: REQUESTS_PER_MINUTE,
+    duration: 60,
+  });
   return createMiddleware<SignedIn>(async (context, next) => {
-    const [, token] = /^Bearer (.+)$/i.exec(context.req.header('Authorization') ?? '') ?? [];
+    const [, token] =
+      /^Bearer (.+)$/i.exec(context.req.header('Authorization') ?? '') ?? [];
     const userId = token && (await accessTokens.userIdOf(token));
     if (!userId) throw notSignedIn();
     await limiter.consume(userId).catch(() => {
       context.header('Retry-After', '60');
-      throw new ApiError(429, 'too_many_requests', 'Too many requests. Try again in a minute.');
+      throw new ApiError(
+        429,
+        'too_many_requests',
+        'Too many requests. Try again in a minute.',
+      );
     });
     context.set('account', await existingAccount(stores.accounts, userId));
     await next();

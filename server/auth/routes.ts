@@ -1,4 +1,4 @@
-import { type Context, Hono } from 'hono';
+import { Hono, type Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import type { SignInReply } from '@domain/api';
 import { flag, shape, text } from '@domain/schemas/fields';
@@ -10,7 +10,11 @@ import { readBody } from '../http/input';
 import type { ServerServices } from '../services';
 import type { Account } from '../stores';
 import type { AccessTokens } from './accessTokens';
-import { createRefreshTokens, REFRESH_LIFETIME_S, userIdIn } from './refreshTokens';
+import {
+  createRefreshTokens,
+  REFRESH_LIFETIME_S,
+  userIdIn,
+} from './refreshTokens';
 import { existingAccount, notSignedIn } from './requireAccount';
 import { createSignInCodes } from './signInCodes';
 
@@ -23,7 +27,10 @@ const verifyRequest = shape({
   code: codeField(`code must be ${CODE_DIGITS} digits`),
   cookie: flag().default(false),
 });
-const tokenRequest = shape({ refreshToken: text(300), cookie: flag().default(false) });
+const tokenRequest = shape({
+  refreshToken: text(300),
+  cookie: flag().default(false),
+});
 
 const cookieOptions = (context: Context) =>
   ({
@@ -41,12 +48,20 @@ async function readToken(context: Context) {
   return { token: refreshToken, cookie };
 }
 
-export function authRoutes(services: ServerServices, accessTokens: AccessTokens) {
+export function authRoutes(
+  services: ServerServices,
+  accessTokens: AccessTokens,
+) {
   const { accounts } = services.stores;
   const codes = createSignInCodes(services);
   const refreshTokens = createRefreshTokens(services);
 
-  async function grant(context: Context, account: Account, refreshToken: string, asCookie: boolean) {
+  async function grant(
+    context: Context,
+    account: Account,
+    refreshToken: string,
+    asCookie: boolean,
+  ) {
     if (asCookie) {
       setCookie(context, COOKIE, refreshToken, {
         ...cookieOptions(context),
@@ -71,7 +86,12 @@ export function authRoutes(services: ServerServices, accessTokens: AccessTokens)
       await codes.redeem(request.email, request.code);
       const id = await findOrCreateAccount(services, request.email);
       const account = await existingAccount(accounts, id);
-      return grant(context, account, await refreshTokens.issue(id), request.cookie);
+      return grant(
+        context,
+        account,
+        await refreshTokens.issue(id),
+        request.cookie,
+      );
     })
     .post('/refresh', async context => {
       const { token, cookie } = await readToken(context);

@@ -13,8 +13,11 @@ const QUOTAS = { addressFromClient: 5, address: 20, client: 200 };
 const MOST_TRIES = 5;
 
 function withinQuotas(code: SignInCode, recent: SignInCode[]): boolean {
-  const sameClient = (other: SignInCode) => other.clientHash === code.clientHash;
-  const forAddress = recent.filter(other => other.addressHash === code.addressHash);
+  const sameClient = (other: SignInCode) =>
+    other.clientHash === code.clientHash;
+  const forAddress = recent.filter(
+    other => other.addressHash === code.addressHash,
+  );
   return (
     forAddress.filter(sameClient).length < QUOTAS.addressFromClient &&
     forAddress.length < QUOTAS.address &&
@@ -24,13 +27,17 @@ function withinQuotas(code: SignInCode, recent: SignInCode[]): boolean {
 
 export function createSignInCodes(services: ServerServices) {
   const { stores, mailer, authSecret, now, log } = services;
-  const addressHash = (email: string) => keyedHash(authSecret, 'address', email);
+  const addressHash = (email: string) =>
+    keyedHash(authSecret, 'address', email);
   const codeHash = (email: string, digits: string) =>
     keyedHash(authSecret, 'code', `${digits}:${email}`);
 
   return {
     async send(email: string, client: string): Promise<void> {
-      const digits = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+      const digits = String(randomInt(10 ** CODE_DIGITS)).padStart(
+        CODE_DIGITS,
+        '0',
+      );
       const code = {
         id: randomUUID(),
         addressHash: addressHash(email),
@@ -46,14 +53,22 @@ export function createSignInCodes(services: ServerServices) {
         recent => withinQuotas(code, recent),
       );
       if (!added) {
-        throw new ApiError(429, 'too_many_codes', 'Too many codes were requested. Try again in an hour.');
+        throw new ApiError(
+          429,
+          'too_many_codes',
+          'Too many codes were requested. Try again in an hour.',
+        );
       }
       try {
         await mailer.send(signInMail(email, digits));
       } catch (error) {
         log.error(describeError(error), 'the sign-in mail could not be sent');
         await stores.codes.remove(code.id);
-        throw new ApiError(503, 'mail_unavailable', 'We couldn’t send the e-mail, try again.');
+        throw new ApiError(
+          503,
+          'mail_unavailable',
+          'We couldn’t send the e-mail, try again.',
+        );
       }
     },
 
@@ -65,11 +80,21 @@ export function createSignInCodes(services: ServerServices) {
       );
       const open = live.filter(code => code.tries <= MOST_TRIES);
       if (live.length > 0 && open.length === 0) {
-        throw new ApiError(429, 'too_many_tries', 'Too many wrong tries. Ask for a new code.');
+        throw new ApiError(
+          429,
+          'too_many_tries',
+          'Too many wrong tries. Ask for a new code.',
+        );
       }
-      const match = open.find(code => code.codeHash === codeHash(email, digits));
+      const match = open.find(
+        code => code.codeHash === codeHash(email, digits),
+      );
       if (!match || !(await stores.codes.use(match.id))) {
-        throw new ApiError(400, 'wrong_code', 'That code is wrong or has expired.');
+        throw new ApiError(
+          400,
+          'wrong_code',
+          'That code is wrong or has expired.',
+        );
       }
     },
   };

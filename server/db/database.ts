@@ -18,13 +18,17 @@ export const connectionOptions = (url: string) => ({
   application_name: 'gramsmith',
 });
 
-export const drizzleOn = <Client extends pg.Pool | pg.PoolClient | pg.Client>(client: Client) =>
-  drizzle<Record<string, never>, Client>({ client, casing: 'snake_case' });
+export const drizzleOn = <Client extends pg.Pool | pg.PoolClient | pg.Client>(
+  client: Client,
+) => drizzle<Record<string, never>, Client>({ client, casing: 'snake_case' });
 
 // A lost connection fails the query that needs it. Unheard, it would end the process.
 const ignore = () => {};
 
-export async function withSession<T>(url: string, work: (session: Session) => Promise<T>): Promise<T> {
+export async function withSession<T>(
+  url: string,
+  work: (session: Session) => Promise<T>,
+): Promise<T> {
   const client = new pg.Client(connectionOptions(url)).on('error', ignore);
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new SetupError(
@@ -40,14 +44,22 @@ export async function withSession<T>(url: string, work: (session: Session) => Pr
 }
 
 /** Processes that start together take turns; the lock ends with the session. */
-export const migrateDatabase = (url: string, prepare?: (session: Session) => Promise<void>) =>
+export const migrateDatabase = (
+  url: string,
+  prepare?: (session: Session) => Promise<void>,
+) =>
   withSession(url, async session => {
-    await session.execute("select pg_advisory_lock(hashtext('gramsmith.start'))");
+    await session.execute(
+      "select pg_advisory_lock(hashtext('gramsmith.start'))",
+    );
     await migrate(session, { migrationsFolder: MIGRATIONS });
     await prepare?.(session);
   });
 
-export async function openDatabase(url: string, prepare?: (session: Session) => Promise<void>) {
+export async function openDatabase(
+  url: string,
+  prepare?: (session: Session) => Promise<void>,
+) {
   await migrateDatabase(url, prepare);
   const pool = new pg.Pool({
     ...connectionOptions(url),

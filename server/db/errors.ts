@@ -1,7 +1,9 @@
 /** Drizzle wraps the driver's error in one that quotes the query's values. */
 function rootOf(error: unknown): Error & { code?: unknown } {
   if (!(error instanceof Object)) return new Error('A value was thrown');
-  return 'cause' in error && error.cause ? rootOf(error.cause) : (error as Error);
+  return 'cause' in error && error.cause
+    ? rootOf(error.cause)
+    : (error as Error);
 }
 
 /** Network errors, then PostgreSQL's connection, resource and shutdown classes. */
@@ -16,5 +18,9 @@ export function isOutage(error: unknown): boolean {
 /** What may be logged. Messages are left out: they can quote a user's data. */
 export function describeError(error: unknown) {
   const { name, code, message, stack = '' } = rootOf(error);
-  return { error: name, code, stack: stack.replace(message, '').match(/(?<=^ +)at .+/gm) };
+  return {
+    error: name,
+    code,
+    stack: stack.replace(message, '').match(/(?<=^ +)at .+/gm),
+  };
 }

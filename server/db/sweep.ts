@@ -6,6 +6,8 @@ import { signInCodes, signIns } from './schema/accounts';
 
 /** A code outlives its ten minutes, because the hourly quotas count it. */
 export async function sweepExpired(db: Database, now: number): Promise<void> {
-  await db.delete(signInCodes).where(lt(signInCodes.createdAt, instantOf(now - QUOTA_WINDOW_MS)));
+  await db
+    .delete(signInCodes)
+    .where(lt(signInCodes.createdAt, instantOf(now - QUOTA_WINDOW_MS)));
   await db.delete(signIns).where(lt(signIns.expiresAt, instantOf(now)));
 }

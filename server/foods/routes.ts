@@ -18,9 +18,13 @@ export const foodRoutes = ({ stores: { catalogue } }: ServerServices) =>
     })
     .get('/barcode/:code', async context => {
       const code = context.req.param('code');
-      if (!isBarcode(code)) throw badRequest('code must be 8, 12, 13 or 14 digits');
+      if (!isBarcode(code))
+        throw badRequest('code must be 8, 12, 13 or 14 digits');
       const food = await catalogue.findByBarcode(gtinsToTry(code));
-      if (!food) throw new ApiError(404, FOOD_NOT_FOUND, 'No food has this barcode');
+      if (!food)
+        throw new ApiError(404, FOOD_NOT_FOUND, 'No food has this barcode');
       return context.json({ food });
     })
-    .get('/sources', async context => context.json({ sources: await catalogue.sources() }));
+    .get('/sources', async context =>
+      context.json({ sources: await catalogue.sources() }),
+    );

@@ -28,7 +28,15 @@ export const answerFailure =
     return reply(
       context,
       isOutage(error)
-        ? new ApiError(503, 'database_unavailable', 'The database isn’t answering, try again.')
-        : new ApiError(500, 'internal', 'Something went wrong on our side, try again.'),
+        ? new ApiError(
+            503,
+            'database_unavailable',
+            'The database isn’t answering, try again.',
+          )
+        : new ApiError(
+            500,
+            'internal',
+            'Something went wrong on our side, try again.',
+          ),
     );
   };

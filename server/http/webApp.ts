@@ -11,7 +11,8 @@ export function webAppRoutes(root: string) {
     '*',
     async (context, next) => {
       await next();
-      const lasts = context.res.ok && context.req.path.startsWith(HASHED_ASSETS);
+      const lasts =
+        context.res.ok && context.req.path.startsWith(HASHED_ASSETS);
       context.header(
         'Cache-Control',
         lasts ? 'public, max-age=31536000, immutable' : 'no-cache',

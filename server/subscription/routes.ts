@@ -15,17 +15,31 @@ const purchase = shape({
   receipt: anyText().default(''),
 });
 
-export const subscriptionRoutes = ({ stores: { accounts }, purchaseVerifier, now }: ServerServices) =>
+export const subscriptionRoutes = ({
+  stores: { accounts },
+  purchaseVerifier,
+  now,
+}: ServerServices) =>
   new Hono<SignedIn>().put('/', async context => {
     const { id } = context.var.account;
     const claim = await readBody(context, purchase);
     // What is stored is the store's word, never the claim.
     const verified = await purchaseVerifier?.verify(claim);
     if (!verified) {
-      throw new ApiError(403, 'not_verified', 'This purchase couldn’t be verified.');
+      throw new ApiError(
+        403,
+        'not_verified',
+        'This purchase couldn’t be verified.',
+      );
     }
     if (!(await accounts.putSubscription(id, verified))) {
-      throw new ApiError(403, 'other_account', 'This purchase belongs to another Gramsmith account.');
+      throw new ApiError(
+        403,
+        'other_account',
+        'This purchase belongs to another Gramsmith account.',
+      );
     }
-    return context.json({ user: userOf(await existingAccount(accounts, id), now()) });
+    return context.json({
+      user: userOf(await existingAccount(accounts, id), now()),
+    });
   });

@@ -1,12 +1,13 @@
 import type { Rejection } from '@domain/api';
 import { beatsServer, CLOCK_AHEAD, isAhead } from '@domain/merge';
-import { type Change, keyOf } from '@domain/records';
+import { keyOf, type Change } from '@domain/records';
 import { checkChange } from '@domain/schemas/changes';
 import type { Ledger } from '../stores';
 
 function rejectionOf(sent: unknown, reason: string): Rejection {
   const { type, id } = Object(sent) as Record<string, unknown>;
-  const label = (value: unknown) => (typeof value === 'string' ? value.slice(0, 100) : '');
+  const label = (value: unknown) =>
+    typeof value === 'string' ? value.slice(0, 100) : '';
   return { type: label(type), id: label(id), reason };
 }
 
@@ -32,7 +33,8 @@ export function screenWrites(sent: unknown[], userId: string, now: number) {
 
 export async function applyWrites(ledger: Ledger, writes: Change[]) {
   const held = await ledger.stamps(writes);
-  const wins = (write: Change) => beatsServer(write.updatedAt, held.get(keyOf(write)));
+  const wins = (write: Change) =>
+    beatsServer(write.updatedAt, held.get(keyOf(write)));
   const won = writes.filter(wins);
   const counter = ledger.counter + won.length;
   if (won.length > 0) {

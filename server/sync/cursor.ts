@@ -18,5 +18,10 @@ export function readCursor(sent: string | null | undefined): Cursor | null {
   if (!sent) return null;
   const [, epoch, tier, joinedAt, seq] = CURSOR.exec(sent) ?? [];
   if (!epoch) throw badRequest('cursor must be one that this server gave');
-  return { epoch, premium: tier === 'p', joinedAt: Number(joinedAt), seq: Number(seq) };
+  return {
+    epoch,
+    premium: tier === 'p',
+    joinedAt: Number(joinedAt),
+    seq: Number(seq),
+  };
 }

@@ -1,21 +1,30 @@
 import type { SyncReply } from '@domain/api';
 import { LIMITS } from '@domain/limits';
-import { type Change, instantOf, keyOf } from '@domain/records';
+import { instantOf, keyOf, type Change } from '@domain/records';
 import { userOf } from '../account/user';
 import { notSignedIn } from '../auth/requireAccount';
 import type { ServerServices } from '../services';
 import type { Account, Ledger } from '../stores';
 import { applyWrites, screenWrites } from './applyWrites';
-import { type Cursor, writeCursor } from './cursor';
+import { writeCursor, type Cursor } from './cursor';
 import { visibleTo } from './historyWindow';
 
-export const isCaughtUp = (cursor: Cursor | null, account: Account, now: number) =>
+export const isCaughtUp = (
+  cursor: Cursor | null,
+  account: Account,
+  now: number,
+) =>
   cursor?.epoch === account.epoch &&
   cursor.seq === account.counter &&
   cursor.premium === userOf(account, now).premium;
 
 /** Where reading starts: afresh after a restore, from the start after an upgrade. */
-function startingPoint(sent: Cursor | null, epoch: string, premium: boolean, counter: number) {
+function startingPoint(
+  sent: Cursor | null,
+  epoch: string,
+  premium: boolean,
+  counter: number,
+) {
   const reset = sent !== null && (sent.epoch !== epoch || sent.seq > counter);
   const from =
     sent === null || reset
@@ -32,13 +41,30 @@ export async function exchange(
   const now = clock();
   const user = userOf(account, now);
   const { writes, rejected } = screenWrites(sent.writes, account.id, now);
-  const nothingNew = { changes: [], hasMore: false, reset: false, progress: 1, rejected, user, serverTime: instantOf(now) };
-  if (sent.cursor && writes.length === 0 && isCaughtUp(sent.cursor, account, now)) {
+  const nothingNew = {
+    changes: [],
+    hasMore: false,
+    reset: false,
+    progress: 1,
+    rejected,
+    user,
+    serverTime: instantOf(now),
+  };
+  if (
+    sent.cursor &&
+    writes.length === 0 &&
+    isCaughtUp(sent.cursor, account, now)
+  ) {
     return { ...nothingNew, cursor: writeCursor(sent.cursor) };
   }
 
   const reply = await stores.records.withLedger(account.id, async ledger => {
-    const { from, reset } = startingPoint(sent.cursor, account.epoch, user.premium, ledger.counter);
+    const { from, reset } = startingPoint(
+      sent.cursor,
+      account.epoch,
+      user.premium,
+      ledger.counter,
+    );
     const { counter, won, lost } = await applyWrites(ledger, writes);
 
     // All that a caught-up device lacks is what it has just sent.
@@ -49,7 +75,9 @@ export async function exchange(
     const seq = page.at(-1)?.seq ?? counter;
     const changes = page.filter(visibleTo(from, now)).map(row => row.change);
     const paged = new Set(changes.map(keyOf));
-    const winners = await ledger.get(lost.filter(write => !paged.has(keyOf(write))));
+    const winners = await ledger.get(
+      lost.filter(write => !paged.has(keyOf(write))),
+    );
 
     return {
       ...nothingNew,

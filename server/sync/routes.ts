@@ -18,7 +18,10 @@ export const syncRoutes = (services: ServerServices) =>
     .post('/', async context => {
       const { cursor, writes } = await readBody(context, syncRequest);
       return context.json(
-        await exchange(services, context.var.account, { cursor: readCursor(cursor), writes }),
+        await exchange(services, context.var.account, {
+          cursor: readCursor(cursor),
+          writes,
+        }),
       );
     })
     .get('/wait', async context => {

@@ -1,4 +1,13 @@
-import { bigint, boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { PRODUCT_IDS, SUBSCRIPTION_STATUSES } from '@domain/api';
 import { instant } from './columns';
 
@@ -20,7 +29,10 @@ export const deletedAccounts = pgTable('deleted_accounts', {
 });
 
 export const productId = pgEnum('product_id', PRODUCT_IDS);
-export const subscriptionStatus = pgEnum('subscription_status', SUBSCRIPTION_STATUSES);
+export const subscriptionStatus = pgEnum(
+  'subscription_status',
+  SUBSCRIPTION_STATUSES,
+);
 
 export const subscriptions = pgTable(
   'subscriptions',

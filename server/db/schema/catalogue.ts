@@ -15,10 +15,15 @@ export const catalogueFoods = pgTable(
     ...byMacro(() => quantity().notNull()),
     measures: jsonb().$type<Measure[]>().notNull(),
     words: text().notNull(),
-    updatedAt: instant().notNull().default(sql`now()`),
+    updatedAt: instant()
+      .notNull()
+      .default(sql`now()`),
   },
   table => [
     index('catalogue_foods_by_gtin').on(table.gtin),
-    index('catalogue_foods_by_word').using('gin', sql`to_tsvector('simple', ${table.words})`),
+    index('catalogue_foods_by_word').using(
+      'gin',
+      sql`to_tsvector('simple', ${table.words})`,
+    ),
   ],
 );

@@ -1,4 +1,4 @@
-import { type SQLWrapper, sql } from 'drizzle-orm';
+import { sql, type SQLWrapper } from 'drizzle-orm';
 import { customType, numeric } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Instant } from '@domain/records';

@@ -1,10 +1,38 @@
 import { sql } from 'drizzle-orm';
-import { bigint, boolean, check, date, foreignKey, index, integer, jsonb, pgEnum, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { LIMITS } from '@domain/limits';
 import { byMacro, MACROS } from '@domain/macros';
-import { DEFAULT_UNITS, FOOD_SOURCES, type FoodSnapshot, ITEM_MODES, type Measure, type RecordType } from '@domain/records';
+import {
+  DEFAULT_UNITS,
+  FOOD_SOURCES,
+  ITEM_MODES,
+  type FoodSnapshot,
+  type Measure,
+  type RecordType,
+} from '@domain/records';
 import { owner } from './accounts';
-import { aboveZero, instant, lengthUpTo, notNegative, quantity } from './columns';
+import {
+  aboveZero,
+  instant,
+  lengthUpTo,
+  notNegative,
+  quantity,
+} from './columns';
 
 export const defaultUnit = pgEnum('default_unit', DEFAULT_UNITS);
 export const foodSource = pgEnum('food_source', FOOD_SOURCES);
@@ -31,7 +59,11 @@ export const versions = pgTable(
 
 export const settings = pgTable(
   'settings',
-  { userId: owner(), id: text().notNull(), defaultUnit: defaultUnit().notNull() },
+  {
+    userId: owner(),
+    id: text().notNull(),
+    defaultUnit: defaultUnit().notNull(),
+  },
   table => [primaryKey({ columns: [table.userId, table.id] })],
 );
 
@@ -45,7 +77,10 @@ export const dailyGoals = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
-    check('daily_goals_macros', notNegative(table.protein, table.carb, table.fat)),
+    check(
+      'daily_goals_macros',
+      notNegative(table.protein, table.carb, table.fat),
+    ),
   ],
 );
 
@@ -76,7 +111,10 @@ export const slotGoals = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
-    check('slot_goals_macros', notNegative(table.protein, table.carb, table.fat)),
+    check(
+      'slot_goals_macros',
+      notNegative(table.protein, table.carb, table.fat),
+    ),
   ],
 );
 
@@ -101,7 +139,10 @@ export const userFoods = pgTable(
     primaryKey({ columns: [table.userId, table.id] }),
     check('user_foods_name', lengthUpTo(table.name, LIMITS.foodName)),
     check('user_foods_amounts', aboveZero(table.refAmount, table.gramsPerUnit)),
-    check('user_foods_macros', notNegative(table.protein, table.carb, table.fat)),
+    check(
+      'user_foods_macros',
+      notNegative(table.protein, table.carb, table.fat),
+    ),
   ],
 );
 
@@ -174,8 +215,19 @@ export const logEntries = pgTable(
   },
   table => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('log_entries_as_eaten').on(table.userId, table.date, table.createdAt, table.id),
-    check('log_entries_amounts', aboveZero(table.amount, table.driverGrams, table.mealMultiple)),
-    check('log_entries_macros', notNegative(table.protein, table.carb, table.fat)),
+    index('log_entries_as_eaten').on(
+      table.userId,
+      table.date,
+      table.createdAt,
+      table.id,
+    ),
+    check(
+      'log_entries_amounts',
+      aboveZero(table.amount, table.driverGrams, table.mealMultiple),
+    ),
+    check(
+      'log_entries_macros',
+      notNegative(table.protein, table.carb, table.fat),
+    ),
   ],
 );

@@ -2,7 +2,12 @@ import { createHash } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Account, AccountStore } from '../../stores';
 import type { Database } from '../database';
-import { deletedAccounts, subscriptions, syncEpoch, users } from '../schema/accounts';
+import {
+  deletedAccounts,
+  subscriptions,
+  syncEpoch,
+  users,
+} from '../schema/accounts';
 import { settings } from '../schema/records';
 import { announce } from './changeFeed';
 
@@ -13,7 +18,9 @@ export function accountStore(db: Database): AccountStore {
   const byId = db
     .select({
       user: users,
-      epoch: sql<string | null>`(select tableoid || '-' || left(value::text, 8) from ${syncEpoch})`,
+      epoch: sql<
+        string | null
+      >`(select tableoid || '-' || left(value::text, 8) from ${syncEpoch})`,
       defaultUnit: settings.defaultUnit,
       subscription: subscriptionColumns,
     })
@@ -31,13 +38,21 @@ export function accountStore(db: Database): AccountStore {
       await db.insert(syncEpoch).values({}).onConflictDoNothing();
       return get(id);
     }
-    return { ...user, epoch, defaultUnit, subscriptions: rows.flatMap(row => row.subscription ?? []) };
+    return {
+      ...user,
+      epoch,
+      defaultUnit,
+      subscriptions: rows.flatMap(row => row.subscription ?? []),
+    };
   }
 
   return {
     get,
     async idOf(email) {
-      const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
+      const [user] = await db
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users.email, email));
       return user?.id ?? null;
     },
     async add(account) {
@@ -46,16 +61,30 @@ export function accountStore(db: Database): AccountStore {
     remove: id =>
       db.transaction(async tx => {
         await tx.delete(users).where(eq(users.id, id));
-        await tx.insert(deletedAccounts).values({ idHash: hashOf(id) }).onConflictDoNothing();
+        await tx
+          .insert(deletedAccounts)
+          .values({ idHash: hashOf(id) })
+          .onConflictDoNothing();
         await tx.execute(sql`select ${announce(id)}`);
       }),
-    wasRemoved: async id => (await db.$count(deletedAccounts, eq(deletedAccounts.idHash, hashOf(id)))) > 0,
-    async putSubscription(id, { originalTransactionId, productId, status, expiresAt }) {
+    wasRemoved: async id =>
+      (await db.$count(
+        deletedAccounts,
+        eq(deletedAccounts.idHash, hashOf(id)),
+      )) > 0,
+    async putSubscription(
+      id,
+      { originalTransactionId, productId, status, expiresAt },
+    ) {
       const terms = { productId, status, expiresAt };
       const stored = await db
         .insert(subscriptions)
         .values({ originalTransactionId, userId: id, ...terms })
-        .onConflictDoUpdate({ target: subscriptions.originalTransactionId, set: terms, setWhere: eq(userId, id) })
+        .onConflictDoUpdate({
+          target: subscriptions.originalTransactionId,
+          set: terms,
+          setWhere: eq(userId, id),
+        })
         .returning({ announced: announce(userId) });
       return stored.length > 0;
     },

@@ -5,7 +5,10 @@ import { catalogueStore } from './catalogueStore';
 import { recordStore } from './recordStore';
 import { codeStore, signInStore } from './signInStores';
 
-export const createPostgresStores = (db: Database, feed: ChangeFeed): Stores => ({
+export const createPostgresStores = (
+  db: Database,
+  feed: ChangeFeed,
+): Stores => ({
   accounts: accountStore(db),
   codes: codeStore(db),
   signIns: signInStore(db),

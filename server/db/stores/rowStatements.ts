@@ -14,7 +14,8 @@ export const amongIds = (column: PgColumn) =>
 /** Rows travel as one JSON parameter, so one prepared statement fits any number. */
 export function insertRows(db: NodePgDatabase, table: PgTable) {
   const columns = Object.entries(getTableColumns(table)).map(
-    ([field, column]) => sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+    ([field, column]) =>
+      sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
   );
   return db
     .insert(table)
@@ -23,11 +24,21 @@ export function insertRows(db: NodePgDatabase, table: PgTable) {
     );
 }
 
-export function upsertRows(db: NodePgDatabase, table: PgTable, key: PgColumn[]) {
+export function upsertRows(
+  db: NodePgDatabase,
+  table: PgTable,
+  key: PgColumn[],
+) {
   const replaced = Object.entries(getTableColumns(table))
     .filter(([, column]) => !key.includes(column))
-    .map(([field]) => [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`] as const);
-  return insertRows(db, table).onConflictDoUpdate({ target: key, set: Object.fromEntries(replaced) });
+    .map(
+      ([field]) =>
+        [field, sql`excluded.${sql.identifier(toSnakeCase(field))}`] as const,
+    );
+  return insertRows(db, table).onConflictDoUpdate({
+    target: key,
+    set: Object.fromEntries(replaced),
+  });
 }
 
 export function prepareRowStatements(db: NodePgDatabase, table: RecordTable) {

@@ -12,7 +12,15 @@ export const codeStore = (db: Database): CodeStore => ({
       const recent = await tx
         .select()
         .from(codes)
-        .where(and(gt(codes.createdAt, since), or(eq(codes.addressHash, code.addressHash), eq(codes.clientHash, code.clientHash))));
+        .where(
+          and(
+            gt(codes.createdAt, since),
+            or(
+              eq(codes.addressHash, code.addressHash),
+              eq(codes.clientHash, code.clientHash),
+            ),
+          ),
+        );
       if (!admits(recent)) return false;
       await tx.insert(codes).values(code);
       return true;
@@ -24,10 +32,19 @@ export const codeStore = (db: Database): CodeStore => ({
     db
       .update(codes)
       .set({ tries: sql`${codes.tries} + 1` })
-      .where(and(eq(codes.addressHash, addressHash), gt(codes.createdAt, since), not(codes.used)))
+      .where(
+        and(
+          eq(codes.addressHash, addressHash),
+          gt(codes.createdAt, since),
+          not(codes.used),
+        ),
+      )
       .returning(),
   async use(id) {
-    const { rowCount } = await db.update(codes).set({ used: true }).where(and(eq(codes.id, id), not(codes.used)));
+    const { rowCount } = await db
+      .update(codes)
+      .set({ used: true })
+      .where(and(eq(codes.id, id), not(codes.used)));
     return rowCount === 1;
   },
 });
@@ -41,7 +58,12 @@ export const signInStore = (db: Database): SignInStore => ({
     await db.insert(signIns).values(signIn);
   },
   async rotate(next) {
-    await db.update(signIns).set(next).where(and(eq(signIns.id, next.id), eq(signIns.tokenHash, next.previousHash)));
+    await db
+      .update(signIns)
+      .set(next)
+      .where(
+        and(eq(signIns.id, next.id), eq(signIns.tokenHash, next.previousHash)),
+      );
   },
   async remove(id) {
     await db.delete(signIns).where(eq(signIns.id, id));
