@@ -1,0 +1,9 @@
+import { Text } from '@/components/layout/Text';
+
+export function Problem({ message }: { message?: string | null }) {
+  return message ? (
+    <Text role="alert" aria-live="polite" variant="small" tone="error">
+      {message}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,101 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Icon, type IconName } from '@/components/layout/Icon';
+import { Text } from '@/components/layout/Text';
+import { colors, size, type } from '@/theme';
+import { FieldShell, type FieldProps } from './FieldShell';
+import { selectText } from './selectText';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'style'> {
+  value: string;
+  icon?: IconName;
+  suffix?: string;
+  large?: boolean;
+  /** Enter, or the keyboard's own key. */
+  onSubmit?(): unknown;
+  /** Focuses the field with its text selected: at first, and whenever this number changes. */
+  selectionTurn?: number;
+  ref?: Ref<Pick<TextInput, 'focus'>>;
+}
+
+export function TextField({
+  label,
+  labelHidden,
+  problem,
+  isWrong,
+  boxStyle,
+  icon,
+  suffix,
+  large,
+  onSubmit,
+  selectionTurn,
+  ref,
+  ...input
+}: TextFieldProps) {
+  const [isFocused, setFocused] = useState(false);
+  const inputRef = useRef<TextInput>(null);
+  const selectedTurn = useRef<number>(undefined);
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => inputRef.current?.focus() }),
+    [],
+  );
+
+  useEffect(() => {
+    if (selectionTurn === selectedTurn.current || !inputRef.current) return;
+    selectedTurn.current = selectionTurn;
+    inputRef.current.focus();
+    selectText(inputRef.current, input.value.length);
+  });
+
+  return (
+    <FieldShell
+      {...{ label, labelHidden, problem, isWrong, boxStyle, isFocused }}>
+      {icon && <Icon name={icon} size={18} tone="quiet" />}
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        aria-invalid={isWrong || !!problem}
+        placeholderTextColor={colors.quiet}
+        cursorColor={colors.action}
+        autoComplete="off"
+        blurOnSubmit={!onSubmit}
+        onSubmitEditing={() => onSubmit?.()}
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, large && styles.large]}
+      />
+      {suffix !== undefined && (
+        <Text
+          aria-hidden
+          variant="small"
+          tone="quiet"
+          numberOfLines={1}
+          style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+    </FieldShell>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...type.body,
+    flex: 1,
+    width: 0,
+    minHeight: size.target,
+    padding: 0,
+    color: colors.text,
+  },
+  large: type.title,
+  suffix: { maxWidth: '45%' },
+});

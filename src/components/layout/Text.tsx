@@ -1,0 +1,42 @@
+import { mapValues } from 'es-toolkit';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { colors, type, type Tone, type TypeVariant } from '@/theme';
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** Takes the rest of its row, and wraps there. */
+  fills?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  fills,
+  style,
+  ...rest
+}: Props) {
+  return (
+    <NativeText
+      {...rest}
+      style={[
+        styles.text,
+        variants[variant],
+        tones[tone],
+        centred && styles.centred,
+        fills && styles.fills,
+        style,
+      ]}
+    />
+  );
+}
+
+const variants = StyleSheet.create(type);
+const tones = StyleSheet.create(mapValues(colors, color => ({ color })));
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+  fills: { flex: 1, minWidth: 0 },
+});

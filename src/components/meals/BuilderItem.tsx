@@ -1,0 +1,158 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { snapshotOf } from '@domain/foods';
+import {
+  unitInUse,
+  withMode,
+  withText,
+  withUnit,
+  type AskForm,
+  type AskMode,
+} from '@domain/forms/askForm';
+import { MACROS } from '@domain/macros';
+import { learn, type UnitLesson } from '@domain/unitLessons';
+import { formatAmount } from '@domain/units';
+import { Problem } from '@/components/feedback/Problem';
+import { askFieldProps, MODE_LABELS } from '@/components/foods/AskFields';
+import { UnitPicker } from '@/components/foods/UnitPicker';
+import { IconButton } from '@/components/forms/IconButton';
+import { Select } from '@/components/forms/Select';
+import { TextField } from '@/components/forms/TextField';
+import { Card } from '@/components/layout/Card';
+import { Column, Row } from '@/components/layout/Stacks';
+import { Text } from '@/components/layout/Text';
+import { MacroLine } from '@/components/macros/MacroLine';
+import { useFoods } from '@/hooks/useFoods';
+import { useLayout } from '@/hooks/useLayout';
+import { useDraftEditor, useDraftRow } from '@/hooks/useMealDraft';
+import { colors, space } from '@/theme';
+
+const MODES = (['amount', ...MACROS] as const).map(value => ({
+  value,
+  label: MODE_LABELS[value],
+}));
+
+interface Props {
+  mealId: string;
+  itemId: string;
+  handle: ReactNode;
+  /** The amount before Fit to goal. */
+  was: number | undefined;
+}
+
+export function BuilderItem({ mealId, itemId, handle, was }: Props) {
+  const row = useDraftRow(mealId, itemId);
+  const editor = useDraftEditor(mealId);
+  const { library, teach } = useFoods();
+  const { fontScale } = useLayout();
+  if (!row) return null;
+
+  const {
+    food,
+    helping,
+    problem,
+    item: { form, locked, foodId },
+  } = row;
+  const unit = unitInUse(food, form);
+  const tone = form.mode === 'amount' ? 'text' : form.mode;
+  const tint = {
+    backgroundColor:
+      colors[form.mode === 'amount' ? 'well' : (`${form.mode}Tint` as const)],
+  };
+  const setForm = (next: AskForm) => editor.changeItem(itemId, { form: next });
+
+  async function pickUnit(picked: string, lesson?: UnitLesson) {
+    const known = library.preferred(foodId);
+    if (lesson && known && !(await teach(known, lesson))) return;
+    const taught = lesson ? learn(food, lesson) : food;
+    await editor.changeItem(itemId, {
+      form: withUnit(taught, form, picked),
+      food: snapshotOf(taught),
+    });
+  }
+
+  return (
+    <Card gap="xs" role="group" aria-label={food.name} style={styles.card}>
+      <Row gap="none" style={styles.head}>
+        {handle}
+        <Text variant="item" fills>
+          {food.name}
+        </Text>
+        <IconButton
+          role="switch"
+          aria-checked={locked}
+          icon={locked ? 'lock' : 'unlock'}
+          tone={locked ? 'action' : 'quiet'}
+          tinted={locked}
+          label="Lock this serving"
+          onPress={() => editor.changeItem(itemId, { locked: !locked })}
+        />
+        <IconButton
+          icon="x"
+          tone="quiet"
+          label={`Remove ${food.name}`}
+          onPress={() => editor.remove(itemId)}
+        />
+      </Row>
+      <Row wraps>
+        <TextField
+          {...askFieldProps(form.mode)}
+          labelHidden
+          selectTextOnFocus
+          value={form.text}
+          isWrong={problem !== null}
+          onChangeText={text => setForm(withText(form, text))}
+          boxStyle={[styles.box, { width: 80 * fontScale }]}
+        />
+        <Select<AskMode>
+          label="Serve by"
+          labelHidden
+          value={form.mode}
+          options={MODES}
+          tone={tone}
+          face={
+            <Text aria-hidden variant="smallStrong" tone={tone}>
+              {MODE_LABELS[form.mode]}
+            </Text>
+          }
+          onChange={mode => setForm(withMode(food, form, mode))}
+          boxStyle={[styles.box, styles.mode, tint]}
+        />
+        <Column gap="none" style={styles.serving}>
+          <UnitPicker
+            label="Measure in"
+            food={food}
+            unit={unit}
+            face={
+              <Text variant="title">
+                {helping
+                  ? formatAmount(helping.serving.amount, unit)
+                  : `– ${unit}`}
+              </Text>
+            }
+            onPick={pickUnit}
+          />
+        </Column>
+      </Row>
+      <Problem message={problem} />
+      {helping && (
+        <Row spread wraps>
+          <MacroLine macros={helping.serving} />
+          {was !== undefined && was !== helping.serving.amount && (
+            <Text variant="small" tone="quiet">
+              was {formatAmount(was, unit)}
+            </Text>
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, paddingBottom: space.ms },
+  head: { marginHorizontal: -space.ms },
+  box: { gap: space.xs, paddingHorizontal: space.sm },
+  mode: { borderColor: 'transparent' },
+  serving: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+});

@@ -1,0 +1,164 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Helping } from '@domain/entries';
+import { hasGoal } from '@domain/macros';
+import { splitSearch } from '@domain/quantities';
+import type { Food } from '@domain/records';
+import { Banner } from '@/components/feedback/Banner';
+import { Blank } from '@/components/feedback/Blank';
+import { Hint } from '@/components/feedback/Hint';
+import { Waiting } from '@/components/feedback/Waiting';
+import { FoodRow } from '@/components/foods/FoodRow';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { fieldBox } from '@/components/forms/FieldShell';
+import { IconButton } from '@/components/forms/IconButton';
+import { SearchField } from '@/components/forms/SearchField';
+import { Heading } from '@/components/layout/Heading';
+import { Column, Row } from '@/components/layout/Stacks';
+import { LeftLine } from '@/components/macros/LeftLine';
+import { SheetScreen } from '@/components/modals/SheetScreen';
+import { SlotSelect } from '@/components/today/SlotSelect';
+import { useAddTarget } from '@/hooks/useAddTarget';
+import { useFoods } from '@/hooks/useFoods';
+import { DATABASE_UNREACHABLE, useFoodSearch } from '@/hooks/useFoodSearch';
+import { addParams, placeParams, type ScreenProps } from '@/navigation/routes';
+import { size } from '@/theme';
+
+export function FoodSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'FoodSearch'>) {
+  const params = addParams(route.params);
+  const { place, budget, add } = useAddTarget(params);
+  const { cache, openingForm } = useFoods();
+  const [query, setQuery] = useState('');
+  const [addedCount, setAddedCount] = useState(0);
+  const { words, quantity } = splitSearch(query);
+  const { sections, online, isLoading, hasFailed, retry } = useFoodSearch(
+    words,
+    place?.slotId ?? null,
+  );
+  const first = words ? sections[0]?.rows[0]?.food : undefined;
+
+  async function open(food: Food) {
+    if (await cache(food))
+      navigation.navigate('FoodDetail', {
+        ...params,
+        foodId: food.id,
+        typed: quantity ? query : undefined,
+      });
+  }
+
+  async function quickAdd(food: Food, helping: Helping) {
+    setAddedCount(count => count + 1);
+    const [added] = await Promise.all([add(helping), cache(food)]);
+    return added;
+  }
+
+  return (
+    <SheetScreen
+      tall
+      width={600}
+      title={place ? 'Add food' : 'Add to the meal'}
+      closeLabel="Done"
+      heading={
+        place && (
+          <SlotSelect
+            asHeading
+            place={place}
+            onChange={next => navigation.setParams(placeParams(next))}
+          />
+        )
+      }
+      pinned={
+        <>
+          {budget && hasGoal(budget.target) && (
+            <LeftLine label={`Left in ${budget.name}`} tally={budget} />
+          )}
+          <Row>
+            <Column fills>
+              <SearchField
+                label="Search foods"
+                value={query}
+                selectionTurn={addedCount}
+                onChangeText={setQuery}
+                onSubmit={() => first && open(first)}
+              />
+            </Column>
+            <IconButton
+              icon="maximize"
+              tone="action"
+              label="Scan a barcode"
+              style={[fieldBox, styles.scan]}
+              onPress={() => navigation.navigate('BarcodeScan', params)}
+            />
+          </Row>
+        </>
+      }
+      footer={
+        <ActionButton
+          kind="outline"
+          icon="plus"
+          label="Create food"
+          onPress={() =>
+            navigation.navigate('FoodEditor', {
+              ...params,
+              name: words || undefined,
+            })
+          }
+        />
+      }>
+      {!online && (
+        <Banner
+          icon="cloud-off"
+          message="Offline – database search unavailable"
+        />
+      )}
+      {hasFailed && (
+        <Banner
+          isError
+          message={DATABASE_UNREACHABLE}
+          action={{ label: 'Retry', onPress: retry }}
+        />
+      )}
+      {words === '' && (
+        <Hint icon="zap">
+          Add a quantity to log in one tap: “170g yogurt”, or “chicken 40p” for
+          40 g of protein.
+        </Hint>
+      )}
+      {sections.map(({ title, rows }) => (
+        <Column key={title} role="group" aria-label={title} gap="xs">
+          <Heading variant="smallStrong" tone="quiet">
+            {title}
+          </Heading>
+          <Column gap="none">
+            {rows.map(({ food, isRecent }) => (
+              <FoodRow
+                key={food.id}
+                food={food}
+                quick={
+                  quantity || isRecent ? openingForm(food, quantity) : null
+                }
+                onOpen={() => open(food)}
+                onAdd={helping => quickAdd(food, helping)}
+              />
+            ))}
+          </Column>
+        </Column>
+      ))}
+      {isLoading && <Waiting message="Searching the food database" />}
+      {words !== '' && sections.length === 0 && !isLoading && !hasFailed && (
+        <Blank
+          icon="search"
+          title="No foods found"
+          message="Try other words, or create this food yourself."
+        />
+      )}
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scan: { width: size.control },
+});

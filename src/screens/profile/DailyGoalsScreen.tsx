@@ -1,0 +1,27 @@
+import { FormProvider } from 'react-hook-form';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FromTodayHint } from '@/components/goals/FromTodayHint';
+import { GoalFields } from '@/components/goals/GoalFields';
+import { Screen } from '@/components/layout/Screen';
+import { useDailyGoalForm } from '@/hooks/useDailyGoal';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function DailyGoalsScreen({ navigation }: ScreenProps<'DailyGoals'>) {
+  const { form, submit } = useDailyGoalForm(() => {
+    allowLeaving();
+    navigation.goBack();
+  });
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  return (
+    <Screen
+      title="Daily goals"
+      width={440}
+      footer={<ActionButton label="Save goal" onPress={submit} />}>
+      <FormProvider {...form}>
+        <GoalFields onSubmit={submit} />
+      </FormProvider>
+      <FromTodayHint />
+    </Screen>
+  );
+}

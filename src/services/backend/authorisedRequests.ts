@@ -1,0 +1,67 @@
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
+import { ACCOUNT_DELETED, type SignInReply } from '@domain/api';
+import { BackendError, type SignInEnd, type TokenStore } from './backend';
+import { isUnauthorised, request } from './request';
+
+const signedOut = () =>
+  new BackendError(401, 'unauthorized', 'Sign in to continue.');
+
+export const keepTokens = (
+  store: TokenStore,
+  { user, accessToken, refreshToken }: SignInReply,
+) => store.write({ userId: user.id, accessToken, refreshToken });
+
+/** Sends requests as one user, with one refresh for any number of 401s. */
+export function authorisedRequests(
+  http: AxiosInstance,
+  store: TokenStore,
+  userId: string,
+  onEnded: (end: SignInEnd) => void,
+) {
+  let refreshing: Promise<string> | null = null;
+
+  async function ownTokens() {
+    const tokens = await store.read();
+    return tokens?.userId === userId ? tokens : null;
+  }
+
+  async function replace(refused: string | undefined): Promise<string> {
+    const tokens = await ownTokens();
+    if (tokens && tokens.accessToken !== refused) return tokens.accessToken;
+    if (!tokens && !store.usesCookie) throw signedOut();
+
+    const reply = await request<SignInReply>(http, {
+      method: 'POST',
+      url: '/auth/refresh',
+      data: { refreshToken: tokens?.refreshToken, cookie: store.usesCookie },
+    });
+    // Tabs share the cookie, and someone else may have signed in with another.
+    const leftMeanwhile = tokens && !(await ownTokens());
+    if (reply.user.id !== userId || leftMeanwhile) throw signedOut();
+    await keepTokens(store, reply);
+    return reply.accessToken;
+  }
+
+  const freshToken = (refused?: string) =>
+    (refreshing ??= replace(refused).finally(() => (refreshing = null)));
+
+  return async function send<T>(config: AxiosRequestConfig): Promise<T> {
+    const sendWith = (token: string) =>
+      request<T>(http, {
+        ...config,
+        headers: { Authorization: `Bearer ${token}` },
+      });
+    try {
+      const token = (await ownTokens())?.accessToken ?? (await freshToken());
+      return await sendWith(token).catch(async (error: unknown) => {
+        if (!isUnauthorised(error) || error.code === ACCOUNT_DELETED)
+          throw error;
+        return sendWith(await freshToken(token));
+      });
+    } catch (error) {
+      if (isUnauthorised(error))
+        onEnded(error.code === ACCOUNT_DELETED ? 'deleted' : 'expired');
+      throw error;
+    }
+  };
+}
