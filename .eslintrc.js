@@ -42,7 +42,6 @@ module.exports = {
   ignorePatterns: ['dist', 'android', 'ios', 'test-results'],
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
-    'react-native/no-unused-styles': 'error',
   },
   overrides: [
     {

@@ -4,7 +4,7 @@ import { instantOf, keyOf, type Change } from '@domain/records';
 import { userOf } from '../account/user';
 import { notSignedIn } from '../auth/requireAccount';
 import type { ServerServices } from '../services';
-import type { Account, Ledger } from '../stores';
+import type { Account } from '../stores';
 import { applyWrites, screenWrites } from './applyWrites';
 import { writeCursor, type Cursor } from './cursor';
 import { visibleTo } from './historyWindow';

@@ -2,39 +2,46 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import type { SignInReply, SyncReply } from '@domain/api';
 import { LIMITS } from '@domain/limits';
-import type { Change } from '@domain/records';
+import { instantOf, type Change } from '@domain/records';
+import { withReceipt } from '../../dev/receipts';
 
-/** A server under test: in memory, or over HTTP. */
-export interface Site {
-  fetch(path: string, init?: RequestInit): Promise<Response> | Response;
-  codeFor(email: string): Promise<string>;
+const YEAR_MS = 365 * 24 * 60 * 60_000;
+
+/** A server under test, either in memory or over HTTP. */
+export interface TestServer {
+  fetch(path: string, init?: RequestInit): Promise<Response>;
+  getSignInCode(email: string): Promise<string>;
 }
 
-export const siteAt = ({
-  url,
-  inboxUrl,
-}: {
+export function connectToServer(address: {
   url: string;
   inboxUrl: string;
-}): Site => ({
-  fetch: (path, init) => fetch(url + path, init),
-  codeFor: async email =>
-    (await fetch(`${inboxUrl}/mail/${encodeURIComponent(email)}/code`)).text(),
-});
+}): TestServer {
+  return {
+    fetch: (path, init) => fetch(address.url + path, init),
+    async getSignInCode(email) {
+      const response = await fetch(
+        `${address.inboxUrl}/mail/${encodeURIComponent(email)}/code`,
+      );
+      return response.text();
+    },
+  };
+}
 
-export const newEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
+export const generateEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 
-/** A made-up client, in the range kept for documentation. It is only ever a header. */
-export const asNewClient = () => ({
+/** A random IP address from the documentation range gives each test its own sign-in quota. */
+export const generateClientHeaders = () => ({
   'X-Forwarded-For': `2001:db8:${randomInt(9_999)}:${randomInt(9_999)}::1`,
 });
 
-export function caller(
-  site: Site,
-  headers: Record<string, string> = asNewClient(),
+/** Returns a function that sends a JSON request. A string `body` is sent verbatim. */
+export function createRequestSender(
+  server: TestServer,
+  headers: Record<string, string> = generateClientHeaders(),
 ) {
   return async (method: string, path: string, body?: unknown) => {
-    const response = await site.fetch(path, {
+    const response = await server.fetch(path, {
       method,
       headers: { 'Content-Type': 'application/json', ...headers },
       body: typeof body === 'string' ? body : JSON.stringify(body),
@@ -50,53 +57,82 @@ export function caller(
   };
 }
 
-export function clientWith(site: Site, signedIn: SignInReply) {
-  const call = caller(site, {
-    Authorization: `Bearer ${signedIn.accessToken}`,
+export function createApiClient(server: TestServer, signInReply: SignInReply) {
+  const sendRequest = createRequestSender(server, {
+    Authorization: `Bearer ${signInReply.accessToken}`,
   });
 
-  async function sync(
+  async function postSync(
     writes: unknown[] = [],
     cursor: string | null = null,
   ): Promise<SyncReply> {
-    const { status, body, text } = await call('POST', '/sync', {
+    const { status, body, text } = await sendRequest('POST', '/sync', {
       cursor,
       writes,
     });
-    if (status !== 200) throw new Error(`Sync answered ${status}: ${text}`);
+    if (status !== 200)
+      throw new Error(`POST /sync returned ${status}: ${text}`);
     return body;
   }
 
-  async function readAll(from: string | null = null) {
-    const pages = [await sync([], from)];
-    while (pages[0]?.hasMore) pages.unshift(await sync([], pages[0].cursor));
-    return {
-      cursor: pages[0]?.cursor ?? '',
-      changes: pages.reverse().flatMap(page => page.changes),
-    };
+  async function pullChanges(startCursor: string | null = null) {
+    let page = await postSync([], startCursor);
+    const changes = [...page.changes];
+    while (page.hasMore) {
+      page = await postSync([], page.cursor);
+      changes.push(...page.changes);
+    }
+    return { cursor: page.cursor, changes };
   }
 
-  async function put(changes: Change[]) {
+  async function pushChanges(changes: Change[]) {
     let cursor: string | null = null;
     for (const writes of chunk(changes, LIMITS.writesPerCall)) {
-      const reply: SyncReply = await sync(writes, cursor);
+      const reply: SyncReply = await postSync(writes, cursor);
       if (reply.rejected.length > 0)
-        throw new Error(JSON.stringify(reply.rejected[0]));
+        throw new Error(
+          `POST /sync rejected ${JSON.stringify(reply.rejected[0])}`,
+        );
       cursor = reply.cursor;
     }
   }
 
-  return { ...signedIn, email: signedIn.user.email, call, sync, readAll, put };
+  /** Needs a server with the stand-in purchase verifier. */
+  async function setSubscriptionStatus(status: 'active' | 'expired') {
+    const purchase = withReceipt({
+      productId: 'yearly',
+      originalTransactionId: `test:${signInReply.user.id}`,
+      status,
+      expiresAt: instantOf(Date.now() + YEAR_MS),
+    });
+    const response = await sendRequest('PUT', '/subscription', purchase);
+    if (response.status !== 200)
+      throw new Error(
+        `PUT /subscription returned ${response.status}: ${response.text}`,
+      );
+  }
+
+  return {
+    ...signInReply,
+    email: signInReply.user.email,
+    sendRequest,
+    postSync,
+    pullChanges,
+    pushChanges,
+    setSubscriptionStatus,
+  };
 }
 
-export async function signUp(site: Site, email = newEmail()) {
-  const call = caller(site);
-  await call('POST', '/auth/request-code', { email });
-  const { body } = await call('POST', '/auth/verify', {
-    email,
-    code: await site.codeFor(email),
-  });
-  return clientWith(site, body);
-}
+export type ApiClient = ReturnType<typeof createApiClient>;
 
-export type ApiClient = ReturnType<typeof clientWith>;
+/** Creates the account when `email` is new to the server. */
+export async function signInOverApi(
+  server: TestServer,
+  email = generateEmail(),
+) {
+  const sendRequest = createRequestSender(server);
+  await sendRequest('POST', '/auth/request-code', { email });
+  const code = await server.getSignInCode(email);
+  const { body } = await sendRequest('POST', '/auth/verify', { email, code });
+  return createApiClient(server, body);
+}

@@ -4,81 +4,83 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
 } from '@playwright/test';
-import { dayOf, formatDay, shiftDay } from '@domain/days';
 import type { Change } from '@domain/records';
 import {
-  asNewClient,
-  signUp,
-  siteAt,
+  connectToServer,
+  generateClientHeaders,
+  signInOverApi,
   type ApiClient,
+  type TestServer,
 } from '../../support/apiClient';
-import { goalRecord } from '../../support/records';
-import { appOn, type App } from './app';
+import { buildGoalRecord } from '../../support/records';
+import { createAppDriver, type AppDriver } from './appDriver';
 
 export { expect };
 
-export const testSite = () => JSON.parse(process.env.TEST_SITE);
+/** The addresses and settings of the server that globalSetup started. */
+export const getServerConfig = () => JSON.parse(process.env.TEST_SERVER);
 
-export const daysFromToday = (days: number) =>
-  shiftDay(dayOf(Date.now()), days);
-export const dayLabel = (days: number) =>
-  formatDay(daysFromToday(days), 'EEEE d MMMM');
-
-// Chromium itself logs each refused or unanswered request, and many tests cause one.
-const NETWORK_LOG =
+// Chromium logs every failed request as a console error, and many tests cause one deliberately.
+const EXPECTED_NETWORK_ERROR =
   /^Failed to load resource: (?:net::ERR_|the server responded with a status of (?:4|503))/;
 
 interface Fixtures {
+  server: TestServer;
+  /** Fails the test if a page of `context` throws or logs a console error. */
   watchConsole(context: BrowserContext): void;
-  app: App;
-  /** Signs `app` in to a new account with a 150/200/60 goal and these records. */
-  start(records?: Change[]): Promise<ApiClient>;
-  /** Signs the account in on a device of its own. */
-  otherDevice(
+  app: AppDriver;
+  /** Signs `app` in to a new account that has a 150/200/60 daily goal and `records`. */
+  signInWithRecords(records?: Change[]): Promise<ApiClient>;
+  /** Signs `account` in inside a separate browser context. */
+  openSecondDevice(
     account: ApiClient,
     options?: BrowserContextOptions,
-  ): Promise<App>;
+  ): Promise<AppDriver>;
 }
 
 export const test = base.extend<Fixtures>({
-  baseURL: ({}, use) => use(testSite().url),
-  extraHTTPHeaders: ({}, use) => use(asNewClient()),
+  baseURL: ({}, provide) => provide(getServerConfig().url),
+  extraHTTPHeaders: ({}, provide) => provide(generateClientHeaders()),
+  server: ({}, provide) => provide(connectToServer(getServerConfig())),
 
-  async watchConsole({}, use) {
+  async watchConsole({}, provide) {
     const errors = [];
-    await use(context => {
-      context.on('weberror', thrown => errors.push(thrown.error().stack));
+    await provide(context => {
+      context.on('weberror', event => errors.push(event.error().stack));
       context.on('console', message => {
-        if (message.type() === 'error' && !NETWORK_LOG.test(message.text()))
+        if (
+          message.type() === 'error' &&
+          !EXPECTED_NETWORK_ERROR.test(message.text())
+        )
           errors.push(message.text());
       });
     });
     expect(errors).toEqual([]);
   },
 
-  async app({ page, watchConsole }, use) {
+  async app({ page, server, watchConsole }, provide) {
     watchConsole(page.context());
-    await use(appOn(page, siteAt(testSite())));
+    await provide(createAppDriver(page, server));
   },
 
-  start: ({ app }, use) =>
-    use(async (records = []) => {
-      const account = await signUp(siteAt(testSite()));
-      await account.put([goalRecord(), ...records]);
+  signInWithRecords: ({ app, server }, provide) =>
+    provide(async (records = []) => {
+      const account = await signInOverApi(server);
+      await account.pushChanges([buildGoalRecord(), ...records]);
       await app.signIn(account.email);
-      await expect(app.day).toBeVisible();
+      await expect(app.dayTotals).toBeVisible();
       return account;
     }),
 
-  async otherDevice({ browser, watchConsole }, use) {
+  async openSecondDevice({ browser, server, watchConsole }, provide) {
     const contexts = [];
-    await use(async (account, options) => {
+    await provide(async (account, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       watchConsole(context);
-      const app = appOn(await context.newPage(), siteAt(testSite()));
+      const app = createAppDriver(await context.newPage(), server);
       await app.signIn(account.email);
-      await expect(app.day).toBeVisible();
+      await expect(app.dayTotals).toBeVisible();
       return app;
     });
     for (const context of contexts) await context.close();

@@ -6,7 +6,7 @@ export default async function globalSetup() {
   const webApp = await buildWebApp('dev');
   const site = await startScratchSite(webApp.root);
   const { url, inboxUrl, settings } = site;
-  process.env.TEST_SITE = JSON.stringify({ url, inboxUrl, settings });
+  process.env.TEST_SERVER = JSON.stringify({ url, inboxUrl, settings });
   return async () => {
     await site.close();
     await webApp.remove();
