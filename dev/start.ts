@@ -1,8 +1,10 @@
 import { API_PATHS } from '@domain/api';
 import { closeOnSignal, runCommand } from '../server/command';
+import { withSession } from '../server/db/database';
 import { startDevServer } from './server/devServer';
 import { devDatabaseUrl } from './server/localDatabase';
 import { startMailCatcher } from './server/mailCatcher';
+import { loadSampleProducts } from './server/sampleProducts';
 
 const TEST_LOGIN = 'demo@gramsmith.test';
 
@@ -16,6 +18,7 @@ runCommand(async () => {
     SMTP_URL: mail.smtpUrl,
     PORT: process.env.PORT,
   });
+  await withSession(databaseUrl, loadSampleProducts);
 
   const { createServer } = await import('vite');
   const web = await createServer({

@@ -1,6 +1,8 @@
+import { withSession } from '../../server/db/database';
 import { startDevServer } from './devServer';
 import { createScratchDatabase } from './localDatabase';
 import { startMailCatcher } from './mailCatcher';
+import { loadSampleProducts } from './sampleProducts';
 
 /** The real server on a database and a mail catcher of its own. */
 export async function startScratchSite(webRoot: string | null = null) {
@@ -14,6 +16,7 @@ export async function startScratchSite(webRoot: string | null = null) {
     TRUSTED_PROXIES: 'loopback',
   };
   const server = await startDevServer(settings, webRoot);
+  await withSession(database.url, loadSampleProducts);
   return {
     url: server.url,
     db: server.db,

@@ -1,0 +1,58 @@
+import { gtinOf } from '@domain/barcodes';
+import { wordsOf } from '@domain/text';
+import type { Session } from '../../server/db/database';
+import { catalogueFoods } from '../../server/db/schema/catalogue';
+
+/** Made-up barcoded products, so that scanning works without an import. */
+export const SAMPLE_PRODUCTS = [
+  {
+    name: 'Cocoa Almond Protein Bar',
+    brand: 'Sample Pantry',
+    barcode: '2000000000015',
+    protein: 33.3,
+    carb: 36.7,
+    fat: 13.3,
+    measures: [{ unit: 'serving', grams: 60 }],
+  },
+  {
+    name: 'Maple Pecan Granola',
+    brand: 'Sample Pantry',
+    barcode: '0060383042400',
+    protein: 10,
+    carb: 62,
+    fat: 18,
+    measures: [{ unit: 'cup', grams: 110 }],
+  },
+  {
+    name: 'Sparkling Cherry Cola',
+    brand: 'Sample Springs',
+    barcode: '049000006346',
+    protein: 0,
+    carb: 10.6,
+    fat: 0,
+    measures: [{ unit: 'can', grams: 370 }],
+  },
+  {
+    name: 'Vanilla Skyr',
+    brand: 'Sample Dairy',
+    barcode: '20000028',
+    protein: 10,
+    carb: 8.5,
+    fat: 0.2,
+    measures: [],
+  },
+];
+
+export async function loadSampleProducts(session: Session): Promise<void> {
+  await session
+    .insert(catalogueFoods)
+    .values(
+      SAMPLE_PRODUCTS.map(({ barcode, ...product }) => ({
+        ...product,
+        externalId: `sample:${gtinOf(barcode)}`,
+        gtin: gtinOf(barcode),
+        words: wordsOf(`${product.name} ${product.brand}`).join(' '),
+      })),
+    )
+    .onConflictDoNothing();
+}
