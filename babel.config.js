@@ -6,9 +6,15 @@ module.exports = {
   ],
   overrides: [
     {
-      // The server's settings share .env, and must never reach a phone bundle.
-      test: file => /src[\\/]native[\\/]/.test(file ?? ''),
-      plugins: [['module:react-native-dotenv', { allowlist: ['API_URL'] }]],
+      // Only the release entry reads .env, and only API_URL: the server's
+      // secrets must never reach a phone bundle.
+      test: file => file === require.resolve('./index.js'),
+      plugins: [
+        [
+          'module:react-native-dotenv',
+          { allowlist: ['API_URL'], allowUndefined: false, quiet: true },
+        ],
+      ],
     },
   ],
 };

@@ -1,0 +1,67 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdirSync, rmSync, statSync } from 'node:fs';
+import { runCommand, SetupError } from '../server/command';
+import {
+  getBundlePaths,
+  PLATFORMS,
+  type Platform,
+} from './release/nativeBundles';
+
+/** Never resolves. Gradle and Xcode build their own bundles, and fail without API_URL. */
+const PLACEHOLDER_API_URL = 'https://api.gramsmith.invalid';
+
+const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  linux: 'linux64-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+function buildBundle(platform: Platform): void {
+  const paths = getBundlePaths(platform);
+  rmSync(paths.directory, { recursive: true, force: true });
+  mkdirSync(paths.directory, { recursive: true });
+  execFileSync(
+    process.execPath,
+    [
+      'node_modules/react-native/cli.js',
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      '--minify=false',
+      // API_URL is inlined by Babel, but is not part of Metro's cache key.
+      '--reset-cache',
+      `--bundle-output=${paths.bundle}`,
+      `--sourcemap-output=${paths.sourceMap}`,
+      `--assets-dest=${paths.directory}`,
+    ],
+    { stdio: 'inherit' },
+  );
+}
+
+function compileBundle(platform: Platform): void {
+  const hermesc = HERMESC_BY_HOST[process.platform];
+  if (!hermesc)
+    throw new SetupError(`hermesc has no binary for ${process.platform}.`);
+
+  const { bundle, bytecode } = getBundlePaths(platform);
+  execFileSync(
+    `node_modules/hermes-compiler/hermesc/${hermesc}`,
+    ['-emit-binary', '-O', '-w', '-out', bytecode, bundle],
+    { stdio: 'inherit' },
+  );
+  const megabytes = statSync(bytecode).size / 1e6;
+  console.log(`${bytecode}: ${megabytes.toFixed(1)} MB`);
+}
+
+runCommand(async () => {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+  if (!process.env.API_URL) {
+    console.log(`API_URL is not set: bundling with ${PLACEHOLDER_API_URL}.`);
+    process.env.API_URL = PLACEHOLDER_API_URL;
+  }
+  for (const platform of PLATFORMS) {
+    buildBundle(platform);
+    compileBundle(platform);
+  }
+});
