@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#F0593F</color>
+</resources>
