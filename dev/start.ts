@@ -3,6 +3,7 @@ import { closeOnSignal, runCommand } from '../server/command';
 import { withSession } from '../server/db/database';
 import { startDevServer } from './server/devServer';
 import { devDatabaseUrl } from './server/localDatabase';
+import { loadLocalSources } from './server/localFoodData';
 import { startMailCatcher } from './server/mailCatcher';
 import { loadSampleProducts } from './server/sampleProducts';
 
@@ -30,7 +31,9 @@ runCommand(async () => {
     },
   });
   await web.listen();
+  const shutdown = new AbortController();
   closeOnSignal(async () => {
+    shutdown.abort();
     mail.close();
     await Promise.all([api.close(), web.close()]);
   });
@@ -41,4 +44,10 @@ Gramsmith   ${address}
 Test login  ${TEST_LOGIN}, or any address. Its code appears here and at ${address}mail
 API         ${api.url}
 `);
+
+  const dataDirectory = process.env.FOOD_DATA_DIR;
+  if (dataDirectory)
+    await withSession(databaseUrl, session =>
+      loadLocalSources(session, dataDirectory, shutdown.signal),
+    );
 });

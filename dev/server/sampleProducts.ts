@@ -1,7 +1,6 @@
-import { gtinOf } from '@domain/barcodes';
-import { wordsOf } from '@domain/text';
+import { byMacro } from '@domain/macros';
 import type { Session } from '../../server/db/database';
-import { catalogueFoods } from '../../server/db/schema/catalogue';
+import { writeFoods } from '../../server/foods/import/writeFoods';
 
 /** Made-up barcoded products, so that scanning works without an import. */
 export const SAMPLE_PRODUCTS = [
@@ -44,15 +43,14 @@ export const SAMPLE_PRODUCTS = [
 ];
 
 export async function loadSampleProducts(session: Session): Promise<void> {
-  await session
-    .insert(catalogueFoods)
-    .values(
-      SAMPLE_PRODUCTS.map(({ barcode, ...product }) => ({
-        ...product,
-        externalId: `sample:${gtinOf(barcode)}`,
-        gtin: gtinOf(barcode),
-        words: wordsOf(`${product.name} ${product.brand}`).join(' '),
-      })),
-    )
-    .onConflictDoNothing();
+  const foods = SAMPLE_PRODUCTS.map(product => ({
+    ...product,
+    ...byMacro(macro => String(product[macro])),
+    id: product.barcode,
+    portions: product.measures.map(({ unit, grams }) => ({
+      description: `1 ${unit}`,
+      grams: String(grams),
+    })),
+  }));
+  await writeFoods(session, 'sample', [foods]);
 }

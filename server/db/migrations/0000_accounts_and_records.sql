@@ -48,16 +48,22 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 CREATE TABLE "catalogue_foods" (
-	"external_id" text PRIMARY KEY NOT NULL,
+	"external_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
 	"brand" text,
-	"gtin" text,
+	"gtin" text COLLATE "C",
 	"protein" numeric NOT NULL,
 	"carb" numeric NOT NULL,
 	"fat" numeric NOT NULL,
 	"measures" jsonb NOT NULL,
-	"words" text NOT NULL,
+	"aliases" text,
+	"terms" "tsvector" NOT NULL,
+	"base_cost" real NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "catalogue_terms" (
+	"term" text COLLATE "C" PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "daily_goals" (
@@ -203,7 +209,8 @@ CREATE INDEX "sign_in_codes_by_address" ON "sign_in_codes" USING btree ("address
 CREATE INDEX "sign_in_codes_by_client" ON "sign_in_codes" USING btree ("client_hash");--> statement-breakpoint
 CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_by_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "catalogue_foods_by_gtin" ON "catalogue_foods" USING btree ("gtin");--> statement-breakpoint
-CREATE INDEX "catalogue_foods_by_word" ON "catalogue_foods" USING gin (to_tsvector('simple', "words"));--> statement-breakpoint
+CREATE INDEX "catalogue_foods_by_gtin" ON "catalogue_foods" USING btree ("gtin") WHERE "catalogue_foods"."gtin" is not null;--> statement-breakpoint
+CREATE INDEX "catalogue_generic_foods_by_term" ON "catalogue_foods" USING gin ("terms") WHERE "catalogue_foods"."gtin" is null;--> statement-breakpoint
+CREATE INDEX "catalogue_products_by_term" ON "catalogue_foods" USING gin ("terms") WHERE "catalogue_foods"."gtin" is not null;--> statement-breakpoint
 CREATE INDEX "log_entries_as_eaten" ON "log_entries" USING btree ("user_id","date","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "versions_in_order" ON "versions" USING btree ("user_id","seq");

@@ -1,14 +1,16 @@
 import { inArray, sql } from 'drizzle-orm';
 import { catalogueFoodId, foodFromSnapshot } from '@domain/foods';
+import { PUBLISHERS } from '@domain/publishers';
 import type { Food } from '@domain/records';
-import { wordsOf } from '@domain/text';
+import { createFoodSearch } from '../../foods/search/searchFoods';
 import type { Catalogue } from '../../stores';
-import type { Database } from '../database';
-import { catalogueFoods as foods } from '../schema/catalogue';
+import type { Database, Session } from '../database';
+import {
+  catalogueFoods as foods,
+  type CatalogueRow,
+} from '../schema/catalogue';
 
-const MOST_RESULTS = 40;
-
-const foodOf = (row: typeof foods.$inferSelect): Food => ({
+const convertRowToFood = (row: CatalogueRow): Food => ({
   ...foodFromSnapshot(
     catalogueFoodId(row.externalId),
     { ...row, refAmount: 100, unit: 'g', gramsPerUnit: null },
@@ -19,34 +21,36 @@ const foodOf = (row: typeof foods.$inferSelect): Food => ({
   updatedAt: row.updatedAt,
 });
 
-export const catalogueStore = (db: Database): Catalogue => ({
-  async search(query) {
-    const prefixes = wordsOf(query).map(word => `${word}:*`);
-    if (prefixes.length === 0) return [];
-    const rows = await db
-      .select()
-      .from(foods)
-      .where(
-        sql`to_tsvector('simple', ${foods.words}) @@ to_tsquery('simple', ${prefixes.join(' & ')})`,
-      )
-      .orderBy(sql`length(${foods.name})`, foods.externalId)
-      .limit(MOST_RESULTS);
-    return rows.map(foodOf);
-  },
-  async findByBarcode(gtins) {
-    const [row] = await db
-      .select()
-      .from(foods)
-      .where(inArray(foods.gtin, gtins))
-      .orderBy(foods.gtin);
-    return row ? foodOf(row) : null;
-  },
-  async sources() {
-    const rows = await db
-      .selectDistinct({
-        source: sql<string>`split_part(${foods.externalId}, ':', 1)`,
-      })
-      .from(foods);
-    return rows.map(row => row.source);
-  },
-});
+/** Costs one primary key lookup for each publisher, at any row count. */
+export async function listLoadedSources(
+  db: Database | Session,
+): Promise<string[]> {
+  const { rows } = await db.execute<{ source: string }>(sql`
+    select source
+    from unnest(${sql.param([...PUBLISHERS.keys()])}::text[]) as source
+    where starts_with(
+      (select min(${foods.externalId}) from ${foods}
+        where ${foods.externalId} > source || ':'),
+      source || ':')`);
+  return rows.map(row => row.source);
+}
+
+export function catalogueStore(db: Database): Catalogue {
+  const searchFoods = createFoodSearch(db);
+  return {
+    search: async query => (await searchFoods(query)).map(convertRowToFood),
+    async findByBarcode(gtins) {
+      const [row] = await db
+        .select()
+        .from(foods)
+        .where(inArray(foods.gtin, gtins))
+        .orderBy(
+          sql`array_position(${sql.param(gtins)}::text[], ${foods.gtin})`,
+          foods.externalId,
+        )
+        .limit(1);
+      return row ? convertRowToFood(row) : null;
+    },
+    sources: () => listLoadedSources(db),
+  };
+}
