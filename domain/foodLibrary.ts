@@ -92,10 +92,15 @@ export function createFoodLibrary({
     find,
     preferred,
 
-    lastAsk(food: Food): Ask | null {
-      const [last] = [food.id, food.copiedFromId ?? '']
-        .flatMap(id => [uses.get(id) ?? [], inMeals().get(id) ?? []].flat())
-        .sort((a, b) => compareText(b.usedAt, a.usedAt));
+    /** The last logged serving of the food or its original. A saved meal's is the fallback. */
+    getLastServingRequest(food: Food): Ask | null {
+      const findLatest = (
+        portions: ReadonlyMap<string, FoodPortion & { usedAt: string }>,
+      ) =>
+        [food.id, food.copiedFromId ?? '']
+          .flatMap(id => portions.get(id) ?? [])
+          .sort((a, b) => compareText(b.usedAt, a.usedAt))[0];
+      const last = findLatest(uses) ?? findLatest(inMeals());
       return last ? serveAgain(last, new Map([[last.foodId, food]])).ask : null;
     },
 

@@ -10,6 +10,18 @@ const GROUPED = /^[1-9]\d{0,2}(?:(?:,\d{3})+\.\d+|(?:\.\d{3})+,\d+)$/;
 const SPACE_GROUPED = /^[1-9]\d{0,2}(?: \d{3})+(?:[.,]\d+)?$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const KEPT_DECIMALS = 6;
+/** Arabic, Persian, Devanagari and Bengali: a phone's number pad types these in those locales. */
+const NON_ASCII_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯';
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+
+function convertToAsciiDigits(text: string): string {
+  return [...text.replace(ARABIC_DECIMAL_SEPARATOR, '.')]
+    .map(character => {
+      const index = NON_ASCII_DIGITS.indexOf(character);
+      return index < 0 ? character : index % 10;
+    })
+    .join('');
+}
 
 function withoutGrouping(text: string): string {
   if (GROUPED.test(text)) return text.replace(/[.,](?=.*[.,])/g, '');
@@ -26,7 +38,10 @@ export function parseNumber(typed: string): ParsedNumber {
     return { error: 'Write the number in full, without an exponent' };
   }
   // The space keeps "1½" from folding into "11/2".
-  const text = typed.replace(VULGAR_FRACTION, ' $&').normalize('NFKC').trim();
+  const text = convertToAsciiDigits(typed)
+    .replace(VULGAR_FRACTION, ' $&')
+    .normalize('NFKC')
+    .trim();
   if (text === '') return { error: 'Enter a number' };
   if (/^[-−–]/.test(text)) return { error: 'This can’t be negative' };
   if (THOUSAND_OR_DECIMAL.test(text)) {

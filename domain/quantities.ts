@@ -26,6 +26,9 @@ const COUNT_WORDS = new Set([
   'serving',
   'egg',
   'can',
+  'small',
+  'medium',
+  'large',
 ]);
 const MACRO_WORDS: [RegExp, Macro][] = [
   [/^(?:p|g (?:of )?protein)$/i, 'protein'],

@@ -1,4 +1,4 @@
-import { converts } from '../conversion';
+import { convertAmount, converts } from '../conversion';
 import { roundTo } from '../decimal';
 import type { Macro } from '../macros';
 import { fieldText, formatNumber, numberIn } from '../numbers';
@@ -9,9 +9,11 @@ import {
   driverGramsFor,
   refusalMessage,
   restateAmount,
+  TYPED_STEP,
   type Ask,
   type Serving,
 } from '../serving';
+import { learn, type UnitLesson } from '../unitLessons';
 import { unitStep } from '../units';
 import { AMOUNT_RULE, DRIVER_RULE, numberProblem } from './fields';
 
@@ -150,4 +152,32 @@ export function withMode(
     unit,
     text: value ? fieldText(value) : splitAmount(form.text).number.trim(),
   };
+}
+
+/**
+ * Applies `definition` to the food and converts the form to `unit`. A new
+ * reference amount can leave the old unit without a conversion; the amount is
+ * then scaled by the ratio of the two reference amounts.
+ */
+export function switchUnit(
+  food: FoodSnapshot,
+  form: AskForm,
+  unit: string,
+  definition?: UnitLesson,
+): { food: FoodSnapshot; form: AskForm } {
+  const updatedFood = definition ? learn(food, definition) : food;
+  const oldUnit = unitInUse(food, form);
+  const oldAmount =
+    form.mode === 'amount' && numberIn(splitAmount(form.text).number);
+  const amountInOldReferenceUnit =
+    oldAmount && convertAmount(food, oldAmount, oldUnit, food.unit);
+  if (!amountInOldReferenceUnit || converts(updatedFood, oldUnit)) {
+    return { food: updatedFood, form: withUnit(updatedFood, form, unit) };
+  }
+
+  const amount = amountInOldReferenceUnit
+    .times(updatedFood.refAmount)
+    .div(food.refAmount);
+  const text = formatNumber(roundTo(amount, TYPED_STEP));
+  return { food: updatedFood, form: { mode: 'amount', text, unit } };
 }

@@ -56,7 +56,11 @@ export function useFoods() {
 
     /** The serving that a food opens with: the typed one, else its last. */
     openingForm(food: Food, quantity: TypedQuantity | null): AskForm {
-      const usual = openingAsk(food, library.lastAsk(food), defaultUnit);
+      const usual = openingAsk(
+        food,
+        library.getLastServingRequest(food),
+        defaultUnit,
+      );
       return quantity
         ? quantityToForm(food, quantity, usual.unit)
         : askToForm(usual);

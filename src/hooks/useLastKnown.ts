@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-/** Holds on to a value while it is briefly gone: loading, or deleted on the way out. */
+/** Returns the last non-null `value`, while data reloads or a deleted record's screen closes. */
 export function useLastKnown<T>(value: T | null | undefined): T | null {
-  const [last, setLast] = useState(value ?? null);
-  if (value && value !== last) setLast(value);
-  return value ?? last;
+  const lastValue = useRef<T | null>(null);
+  useEffect(() => {
+    lastValue.current = value ?? lastValue.current;
+  }, [value]);
+  return value ?? lastValue.current;
 }

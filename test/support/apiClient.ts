@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { chunk } from 'es-toolkit';
 import type { SignInReply, SyncReply } from '@domain/api';
 import { LIMITS } from '@domain/limits';
-import { instantOf, type Change } from '@domain/records';
+import { instantOf, type Change, type RecordType } from '@domain/records';
 import { withReceipt } from '../../dev/receipts';
 
 const YEAR_MS = 365 * 24 * 60 * 60_000;
@@ -85,6 +85,14 @@ export function createApiClient(server: TestServer, signInReply: SignInReply) {
     return { cursor: page.cursor, changes };
   }
 
+  /** The data of every live record of one type. */
+  async function listRecords(type: RecordType) {
+    const { changes } = await pullChanges();
+    return changes.flatMap(change =>
+      change.type === type && 'data' in change ? [change.data] : [],
+    );
+  }
+
   async function pushChanges(changes: Change[]) {
     let cursor: string | null = null;
     for (const writes of chunk(changes, LIMITS.writesPerCall)) {
@@ -118,6 +126,7 @@ export function createApiClient(server: TestServer, signInReply: SignInReply) {
     sendRequest,
     postSync,
     pullChanges,
+    listRecords,
     pushChanges,
     setSubscriptionStatus,
   };

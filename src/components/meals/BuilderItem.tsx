@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { snapshotOf } from '@domain/foods';
 import {
+  switchUnit,
   unitInUse,
   withMode,
   withText,
-  withUnit,
   type AskForm,
   type AskMode,
 } from '@domain/forms/askForm';
 import { MACROS } from '@domain/macros';
-import { learn, type UnitLesson } from '@domain/unitLessons';
+import type { UnitLesson } from '@domain/unitLessons';
 import { formatAmount } from '@domain/units';
 import { Problem } from '@/components/feedback/Problem';
 import { askFieldProps, MODE_LABELS } from '@/components/foods/AskFields';
@@ -61,13 +61,14 @@ export function BuilderItem({ mealId, itemId, handle, was }: Props) {
   };
   const setForm = (next: AskForm) => editor.changeItem(itemId, { form: next });
 
-  async function pickUnit(picked: string, lesson?: UnitLesson) {
-    const known = library.preferred(foodId);
-    if (lesson && known && !(await teach(known, lesson))) return;
-    const taught = lesson ? learn(food, lesson) : food;
+  async function selectUnit(selectedUnit: string, definition?: UnitLesson) {
+    const storedFood = library.preferred(foodId);
+    if (definition && storedFood && !(await teach(storedFood, definition)))
+      return;
+    const updated = switchUnit(food, form, selectedUnit, definition);
     await editor.changeItem(itemId, {
-      form: withUnit(taught, form, picked),
-      food: snapshotOf(taught),
+      form: updated.form,
+      food: snapshotOf(updated.food),
     });
   }
 
@@ -130,7 +131,7 @@ export function BuilderItem({ mealId, itemId, handle, was }: Props) {
                   : `– ${unit}`}
               </Text>
             }
-            onPick={pickUnit}
+            onPick={selectUnit}
           />
         </Column>
       </Row>

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { converts } from '@domain/conversion';
 import type { Destination } from '@domain/dayLog';
 import type { Helping } from '@domain/entries';
-import { askToForm, withUnit } from '@domain/forms/askForm';
+import { askToForm, switchUnit } from '@domain/forms/askForm';
 import type { Entry } from '@domain/records';
 import { askOf } from '@domain/serving';
-import { learn, type UnitLesson } from '@domain/unitLessons';
+import type { UnitLesson } from '@domain/unitLessons';
 import { GoneScreen } from '@/components/feedback/GoneScreen';
 import { ServingScreen } from '@/components/foods/ServingScreen';
 import { IconButton } from '@/components/forms/IconButton';
@@ -37,12 +37,13 @@ function EntryEditor({ entry }: { entry: Entry }) {
   const log = useDayLog(place.day);
   const allowLeaving = useLeaveGuard(!isEqual({ form, place }, opened));
 
-  async function pickUnit(unit: string, lesson?: UnitLesson) {
-    const taught = lesson ? learn(food, lesson) : food;
-    setFood(taught);
-    setForm(withUnit(taught, form, unit));
-    const known = library.preferred(entry.foodId);
-    if (lesson && known && !converts(known, unit)) await teach(known, lesson);
+  async function selectUnit(unit: string, definition?: UnitLesson) {
+    const updated = switchUnit(food, form, unit, definition);
+    setFood(updated.food);
+    setForm(updated.form);
+    const storedFood = library.preferred(entry.foodId);
+    if (definition && storedFood && !converts(storedFood, unit))
+      await teach(storedFood, definition);
   }
 
   function leaveIf(isDone: boolean, day: string) {
@@ -70,7 +71,7 @@ function EntryEditor({ entry }: { entry: Entry }) {
       form={form}
       tallies={talliesOn(log, place.slotId, entry)}
       onChange={setForm}
-      onUnit={pickUnit}
+      onUnit={selectUnit}
       placeButton={<PlaceButton place={place} onChange={setPlace} />}
       verb="Save"
       onSubmit={async (helping: Helping) =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { converts } from '@domain/conversion';
 import type { Helping } from '@domain/entries';
-import { withUnit, type AskForm } from '@domain/forms/askForm';
+import { switchUnit, type AskForm } from '@domain/forms/askForm';
 import { sourceLabel } from '@domain/publishers';
 import { splitSearch } from '@domain/quantities';
 import { canDrive } from '@domain/serving';
@@ -38,11 +38,11 @@ export function FoodDetailScreen({
       ? typed
       : openingForm(food, null);
 
-  const pickUnit = async (unit: string, lesson?: UnitLesson) => {
-    const measured = lesson ? await teach(food, lesson) : food;
-    if (!measured) return;
-    navigation.setParams({ foodId: measured.id });
-    setTyped(withUnit(measured, form, unit));
+  const selectUnit = async (unit: string, definition?: UnitLesson) => {
+    const savedFood = definition ? await teach(food, definition) : food;
+    if (!savedFood) return;
+    navigation.setParams({ foodId: savedFood.id });
+    setTyped(switchUnit(food, form, unit, definition).form);
   };
 
   async function submit(helping: Helping) {
@@ -85,7 +85,7 @@ export function FoodDetailScreen({
       form={form}
       tallies={tallies}
       onChange={setTyped}
-      onUnit={pickUnit}
+      onUnit={selectUnit}
       placeButton={
         place && (
           <PlaceButton
