@@ -79,14 +79,8 @@ test('acceptance 4: editing a database food makes a copy and leaves the original
     /F\s5 · USDA/,
   ]);
   await expect
-    .poll(async () =>
-      (await account.pullChanges()).changes.filter(
-        change => change.type === 'food',
-      ),
-    )
-    .toMatchObject([
-      { data: { source: 'edited', fat: null, ownerId: account.user.id } },
-    ]);
+    .poll(() => account.listRecords('food'))
+    .toMatchObject([{ source: 'edited', fat: null, ownerId: account.user.id }]);
 });
 
 test('acceptance 5: exceeding a target shows the excess in red', async ({

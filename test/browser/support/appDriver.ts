@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { formatDay } from '@domain/days';
 import type { TestServer } from '../../support/apiClient';
+import { getRelativeDay } from '../../support/records';
 
 type Role = Parameters<Page['getByRole']>[0];
 type AccessibleName = string | RegExp;
@@ -19,6 +21,8 @@ export function createAppDriver(page: Page, server: TestServer) {
   const getRadio = createRoleGetter('radio');
   const getDialog = createRoleGetter('dialog');
   const getSelect = createRoleGetter('combobox');
+  const getCheckbox = createRoleGetter('checkbox');
+  const dayTotals = getRegion('Day totals');
 
   /** A pressable list row that contains exactly this title. */
   const getRow = (title: string, scope: Scope = page) =>
@@ -50,10 +54,16 @@ export function createAppDriver(page: Page, server: TestServer) {
     await fillFields({ 'Search foods': query });
   }
 
+  async function openFoodDetail(name: string, query = name) {
+    await searchFoods(query);
+    await getRow(name).first().click();
+    await getHeading(name).waitFor();
+  }
+
   return {
     page,
     servingCard: createRoleGetter('status')('Your serving'),
-    dayTotals: getRegion('Day totals'),
+    dayTotals,
     getButton,
     getField,
     getRegion,
@@ -63,13 +73,14 @@ export function createAppDriver(page: Page, server: TestServer) {
     getSelect,
     getRow,
     getGroup: createRoleGetter('group'),
-    getCheckbox: createRoleGetter('checkbox'),
+    getCheckbox,
     getSwitch: createRoleGetter('switch'),
     getText: (text: AccessibleName) =>
       page.getByText(text).and(page.locator(':not([inert] *)')),
     clickButton,
     fillFields,
     searchFoods,
+    openFoodDetail,
     submitSignInForm,
     openTab: (name: string) => createRoleGetter('tab')(name).click(),
     selectOption: (name: string, label: string, scope?: Scope) =>
@@ -83,15 +94,38 @@ export function createAppDriver(page: Page, server: TestServer) {
       ).toHaveAccessibleName(expectedLabel);
     },
 
+    getDayOption(offsetDays: number) {
+      const name = formatDay(getRelativeDay(offsetDays), 'EEEE d MMMM');
+      return getRadio(name).or(getCheckbox(name));
+    },
+
+    /** Waits for Today first, so that a pending save finishes before the page unloads. */
+    async openDay(offsetDays: number) {
+      await dayTotals.waitFor();
+      await page.goto(`/?day=${getRelativeDay(offsetDays)}`);
+    },
+
+    /** The visible text that extends past the left or right edge of the viewport. */
+    findOverflowingText: () =>
+      page.locator('[dir=auto]:not([inert] *)').evaluateAll(elements =>
+        elements
+          .filter(element => {
+            const { left, right } = element.getBoundingClientRect();
+            return left < 0 || right > window.innerWidth;
+          })
+          .map(element => element.textContent),
+      ),
+
     async signIn(email: string) {
       await page.goto('/');
       await submitSignInForm(email);
     },
 
-    async openFoodDetail(name: string, query = name) {
-      await searchFoods(query);
-      await getRow(name).first().click();
-      await getHeading(name).waitFor();
+    /** Logs 100 g, starting and ending on Today. */
+    async logFood(name: string) {
+      await openFoodDetail(name);
+      await clickButton('Log 100 g');
+      await dayTotals.waitFor();
     },
 
     async setDriverTarget(macro: 'Protein' | 'Carbs' | 'Fat', grams: string) {
