@@ -1,16 +1,21 @@
 import type { Purchase, Subscription } from '@domain/api';
 
-const PREFIX = 'stand-in:';
+const formatReceipt = (subscription: Subscription) =>
+  [
+    'stand-in',
+    subscription.originalTransactionId,
+    subscription.productId,
+    subscription.status,
+    subscription.expiresAt,
+  ].join(':');
 
 export const withReceipt = (subscription: Subscription): Purchase => ({
   ...subscription,
-  receipt: PREFIX + JSON.stringify(subscription),
+  receipt: formatReceipt(subscription),
 });
 
-/** Believes any receipt that the stand-in store could have written. */
+/** Accepts a claim whose `receipt` is the one that the stand-in store issues for it. */
 export const standInVerifier = {
-  verify: async ({ receipt }: Purchase) =>
-    receipt.startsWith(PREFIX)
-      ? (JSON.parse(receipt.slice(PREFIX.length)) as Subscription)
-      : null,
+  verify: async ({ receipt, ...subscription }: Purchase) =>
+    receipt === formatReceipt(subscription) ? subscription : null,
 };

@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+import proxyAddress from 'proxy-addr';
 import * as yup from 'yup';
 import { check } from '@domain/schemas/fields';
 import { SetupError } from './command';
@@ -7,6 +9,15 @@ const required = () =>
 
 const BAD_PORT = 'PORT must be a number from 0 to 65535.';
 
+/** Returns a predicate for the addresses that `trustedProxies` lists. Throws if the list is invalid. */
+export const compileTrustedProxies = (trustedProxies: string) =>
+  proxyAddress.compile(trustedProxies.split(/[\s,]+/).filter(Boolean));
+
+function isProxyList(trustedProxies: string): boolean {
+  const [error] = attempt(() => compileTrustedProxies(trustedProxies));
+  return error === null;
+}
+
 const database = yup.object({
   DATABASE_URL: required().matches(
     /^postgres(?:ql)?:\/\//,
@@ -15,9 +26,10 @@ const database = yup.object({
 });
 
 const server = database.shape({
-  SMTP_URL: required().matches(
-    /^smtps?:\/\//,
-    'SMTP_URL must start with smtp:// or smtps://.',
+  SMTP_URL: required().test(
+    'url',
+    'SMTP_URL must be a URL like smtps://user:password@mail.example.com.',
+    url => /^smtps?:\/\//.test(url) && URL.canParse(url),
   ),
   MAIL_FROM: required(),
   AUTH_SECRET: required().min(32, 'AUTH_SECRET needs 32 characters or more.'),
@@ -29,10 +41,20 @@ const server = database.shape({
     .max(65535, BAD_PORT)
     .default(8787),
   HOST: yup.string().default('127.0.0.1'),
-  TRUSTED_PROXIES: yup.string().default(''),
+  TRUSTED_PROXIES: yup
+    .string()
+    .default('')
+    .test(
+      'proxies',
+      'TRUSTED_PROXIES must list IP addresses or subnets, like 127.0.0.1, 10.0.0.0/8.',
+      isProxyList,
+    ),
   LOG_LEVEL: yup
     .string()
-    .oneOf(['info', 'warn', 'error', 'silent'])
+    .oneOf(
+      ['info', 'warn', 'error', 'silent'],
+      'LOG_LEVEL must be info, warn, error or silent.',
+    )
     .default('info'),
 });
 

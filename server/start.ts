@@ -16,14 +16,16 @@ import { loadStarterFoods } from './foods/starter';
 import { webAppRoutes } from './http/webApp';
 import { createSmtpMailer } from './mailer';
 import type { PurchaseVerifier } from './services';
-import type { Settings } from './settings';
+import { compileTrustedProxies, type Settings } from './settings';
 
-const SWEEP_EVERY_MS = 10 * 60_000;
+const SWEEP_INTERVAL_MS = 10 * 60_000;
 const SHUTDOWN_GRACE_MS = 10_000;
+/** Longer than a proxy's usual 60 s, so that it never reuses a connection that is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 export interface ServerOptions {
   purchaseVerifier: PurchaseVerifier | null;
-  /** The folder of the built web app, when this process serves it. */
+  /** The directory of the built web app, when this process serves it. */
   webRoot: string | null;
 }
 
@@ -34,9 +36,7 @@ export async function startServer(settings: Settings, options: ServerOptions) {
   const closing = new AbortController();
   // Each waiting device listens for it.
   setMaxListeners(0, closing.signal);
-  const isProxy = proxyAddress.compile(
-    settings.TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean),
-  );
+  const isProxy = compileTrustedProxies(settings.TRUSTED_PROXIES);
 
   const app = createApp({
     stores: createPostgresStores(database.db, feed),
@@ -51,7 +51,10 @@ export async function startServer(settings: Settings, options: ServerOptions) {
   });
   if (options.webRoot) app.route('/', webAppRoutes(options.webRoot));
 
-  const server = createServer(getRequestListener(app.fetch));
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    getRequestListener(app.fetch),
+  );
   await once(server.listen(settings.PORT, settings.HOST), 'listening').catch(
     () => {
       throw new SetupError(
@@ -62,24 +65,27 @@ export async function startServer(settings: Settings, options: ServerOptions) {
   const url = `http://${settings.HOST}:${(server.address() as AddressInfo).port}`;
   log.info(`Gramsmith is listening at ${url}`);
 
-  const sweeper = setInterval(() => {
+  const runSweep = () =>
     sweepExpired(database.db, Date.now()).catch((error: unknown) =>
       log.warn(describeError(error), 'sweep failed'),
     );
-  }, SWEEP_EVERY_MS);
+  let latestSweep = runSweep();
+  const sweepTimer = setInterval(() => {
+    latestSweep = runSweep();
+  }, SWEEP_INTERVAL_MS);
 
   async function close() {
-    clearInterval(sweeper);
+    clearInterval(sweepTimer);
     closing.abort();
-    // A connection kept alive would otherwise outstay its last reply.
-    const drain = setInterval(() => server.closeIdleConnections(), 50);
-    const cutOff = setTimeout(
+    // A keep-alive connection would otherwise stay open after its last response.
+    const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
+    const graceTimer = setTimeout(
       () => server.closeAllConnections(),
       SHUTDOWN_GRACE_MS,
     );
-    await once(server.close(), 'close');
-    clearInterval(drain);
-    clearTimeout(cutOff);
+    await Promise.all([once(server.close(), 'close'), latestSweep]);
+    clearInterval(idleTimer);
+    clearTimeout(graceTimer);
     await Promise.all([feed.close(), database.close()]);
   }
 

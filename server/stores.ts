@@ -85,21 +85,21 @@ export interface NumberedChange {
 }
 
 /** One account's records, while nobody else can write them. */
-export interface Ledger {
+export interface LockedRecords {
   counter: number;
-  /** The stamps held, by `keyOf`. */
-  stamps(keys: RecordKey[]): Promise<Map<string, Instant>>;
+  /** The stored `updatedAt` values, by `keyOf`. */
+  getTimestamps(keys: RecordKey[]): Promise<Map<string, Instant>>;
   get(keys: RecordKey[]): Promise<Change[]>;
-  /** Stores one change a record, moves the counter and wakes the waiters. */
+  /** Stores at most one change per record, and sets the account's counter. */
   put(changes: NumberedChange[], counter: number): Promise<void>;
   list(afterSeq: number, limit: number): Promise<NumberedChange[]>;
 }
 
 export interface RecordStore {
-  /** Runs `work` under the account's lock, all or nothing. Null without an account. */
-  withLedger<T>(
+  /** Runs `callback` under the account's lock, all or nothing. Null without an account. */
+  withAccountLock<T>(
     userId: string,
-    work: (ledger: Ledger) => Promise<T>,
+    callback: (records: LockedRecords) => Promise<T>,
   ): Promise<T | null>;
   /** Every live record of a type, in pages. Entries come in the order eaten. */
   pages<T extends RecordType>(
@@ -111,6 +111,8 @@ export interface RecordStore {
 export interface ChangeFeed {
   /** Calls `wake` whenever the account may have changed. Returns the undo. */
   subscribe(userId: string, wake: () => void): () => void;
+  /** Notifies the account's subscribers in every API process. */
+  publish(userId: string): Promise<void>;
 }
 
 export interface Catalogue {

@@ -50,7 +50,10 @@ export async function createScratchDatabase() {
   const name = `gramsmith_test_${randomBytes(6).toString('hex')}`;
   await createDatabase(serverUrl, name);
   return {
+    name,
     url: withDatabase(serverUrl, name),
+    /** Another database on the same server, for statements about this one. */
+    serverUrl,
     async drop() {
       await withSession(serverUrl, session =>
         session.execute(
@@ -60,3 +63,5 @@ export async function createScratchDatabase() {
     },
   };
 }
+
+export type ScratchDatabase = Awaited<ReturnType<typeof createScratchDatabase>>;

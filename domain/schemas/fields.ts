@@ -14,7 +14,7 @@ const asSent = (_cast: unknown, original: unknown) => original;
 
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 const INSTANT =
-  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d:\d\d)$/;
+  /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-][01]\d:\d\d)$/;
 
 export const anyText = () =>
   yup.string().transform(asSent).typeError(mustBe('text'));
@@ -65,20 +65,42 @@ export const positive = (most: number) => quantity(most).moreThan(0);
 export const flag = () =>
   yup.boolean().transform(asSent).typeError(mustBe('true or false'));
 
-export const list = (most: number) =>
-  yup.array().typeError(mustBe('a list')).max(most);
+/** yup casts every item before it tests the length, so an oversized list is truncated first. */
+export const list = (maxLength: number) =>
+  yup
+    .array()
+    .transform((value: unknown) =>
+      Array.isArray(value) ? value.slice(0, maxLength + 1) : value,
+    )
+    .typeError(mustBe('a list'))
+    .max(maxLength);
+
+const isNonScalar = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null;
+
+const acceptsNonScalar = (schema: unknown) =>
+  schema instanceof yup.ObjectSchema || schema instanceof yup.ArraySchema;
+
+/**
+ * Removes the input that makes yup's cast throw: an unknown key such as
+ * "constructor", and an object in a scalar field whose `toString` fails. The
+ * latter becomes `{}`, which fails the field's type check.
+ */
+function sanitizeInput(fields: yup.ObjectShape, input: unknown): unknown {
+  if (!isNonScalar(input) || Array.isArray(input)) return input;
+  const sanitized: Record<string, unknown> = {};
+  for (const [key, value] of Object.entries(input)) {
+    if (Object.hasOwn(fields, key))
+      sanitized[key] =
+        isNonScalar(value) && !acceptsNonScalar(fields[key]) ? {} : value;
+  }
+  return sanitized;
+}
 
 export const shape = <S extends yup.ObjectShape>(fields: S) =>
   yup
     .object(fields)
-    // Unknown keys are dropped here: yup trips over one named "constructor".
-    .transform((value: unknown) =>
-      value && typeof value === 'object' && !Array.isArray(value)
-        ? Object.fromEntries(
-            Object.entries(value).filter(([key]) => Object.hasOwn(fields, key)),
-          )
-        : value,
-    )
+    .transform((input: unknown) => sanitizeInput(fields, input))
     .typeError(mustBe('an object'))
     .required();
 

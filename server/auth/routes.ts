@@ -1,7 +1,7 @@
 import { Hono, type Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import type { SignInReply } from '@domain/api';
-import { flag, shape, text } from '@domain/schemas/fields';
+import { flag, shape, text, uuid } from '@domain/schemas/fields';
 import { CODE_DIGITS, codeField, emailField } from '@domain/schemas/signIn';
 import { findOrCreateAccount } from '../account/findOrCreate';
 import { userOf } from '../account/user';
@@ -29,6 +29,7 @@ const verifyRequest = shape({
 });
 const tokenRequest = shape({
   refreshToken: text(300),
+  userId: uuid(),
   cookie: flag().default(false),
 });
 
@@ -41,11 +42,12 @@ const cookieOptions = (context: Context) =>
     secure: !context.req.header('Origin')?.startsWith('http://'),
   }) as const;
 
-async function readToken(context: Context) {
-  const { refreshToken, cookie } = await readBody(context, tokenRequest);
-  if (cookie) return { token: getCookie(context, COOKIE) ?? '', cookie };
+async function readTokenRequest(context: Context) {
+  const { refreshToken, ...request } = await readBody(context, tokenRequest);
+  if (request.cookie)
+    return { ...request, token: getCookie(context, COOKIE) ?? '' };
   if (!refreshToken) throw badRequest('refreshToken is a required field');
-  return { token: refreshToken, cookie };
+  return { ...request, token: refreshToken };
 }
 
 export function authRoutes(
@@ -94,14 +96,18 @@ export function authRoutes(
       );
     })
     .post('/refresh', async context => {
-      const { token, cookie } = await readToken(context);
-      const account = await existingAccount(accounts, userIdIn(token));
+      const { token, cookie, userId } = await readTokenRequest(context);
+      const tokenUserId = userIdIn(token);
+      // Tabs share the cookie. A tab that got another user's account_deleted
+      // would erase its own user's unsynced writes.
+      if (userId && userId !== tokenUserId) throw notSignedIn();
+      const account = await existingAccount(accounts, tokenUserId);
       const successor = await refreshTokens.rotate(token);
       if (!successor) throw notSignedIn();
       return grant(context, account, successor, cookie);
     })
     .post('/sign-out', async context => {
-      const { token, cookie } = await readToken(context);
+      const { token, cookie } = await readTokenRequest(context);
       await refreshTokens.revoke(token);
       if (cookie) deleteCookie(context, COOKIE, cookieOptions(context));
       return context.body(null, 204);

@@ -6,6 +6,9 @@ import { SetupError } from '../command';
 const MIGRATIONS = 'server/db/migrations';
 const CONNECT_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 10_000;
+/** For a database host that stops responding, where no statement timeout can arrive. */
+const QUERY_TIMEOUT_MS = 15_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** One connection with no statement timeout, for migrations and imports. */
@@ -15,6 +18,7 @@ export const connectionOptions = (url: string) => ({
   connectionString: url,
   connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   keepAlive: true,
+  keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   application_name: 'gramsmith',
 });
 
@@ -25,19 +29,27 @@ export const drizzleOn = <Client extends pg.Pool | pg.PoolClient | pg.Client>(
 // A lost connection fails the query that needs it. Unheard, it would end the process.
 const ignore = () => {};
 
+async function connectClient(url: string): Promise<pg.Client> {
+  try {
+    const client = new pg.Client(connectionOptions(url)).on('error', ignore);
+    await client.connect();
+    return client;
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new SetupError(
+      `Can’t reach PostgreSQL (${message || code}): set DATABASE_URL to a running server, like postgres://user:password@localhost:5432/gramsmith.`,
+      { cause },
+    );
+  }
+}
+
 export async function withSession<T>(
   url: string,
-  work: (session: Session) => Promise<T>,
+  callback: (session: Session) => Promise<T>,
 ): Promise<T> {
-  const client = new pg.Client(connectionOptions(url)).on('error', ignore);
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new SetupError(
-      `Can’t reach PostgreSQL (${error.message || error.code}): set DATABASE_URL to a running server, like postgres://user:password@localhost:5432/gramsmith.`,
-      { cause: error },
-    );
-  });
+  const client = await connectClient(url);
   try {
-    return await work(drizzleOn(client));
+    return await callback(drizzleOn(client));
   } finally {
     await client.end();
   }
@@ -64,6 +76,7 @@ export async function openDatabase(
   const pool = new pg.Pool({
     ...connectionOptions(url),
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   })
     .on('error', ignore)

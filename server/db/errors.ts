@@ -8,7 +8,8 @@ function rootOf(error: unknown): Error & { code?: unknown } {
 
 /** Network errors, then PostgreSQL's connection, resource and shutdown classes. */
 const OUTAGE_CODE = /^(?:E[A-Z_]+$(?<!^ERR_.*)|08|3D|53|55000|57)/;
-const OUTAGE_MESSAGE = /connection (?:terminated|error)|timeout exceeded/i;
+const OUTAGE_MESSAGE =
+  /connection (?:terminated|error)|timeout exceeded|read timeout/i;
 
 export function isOutage(error: unknown): boolean {
   const { code, message } = rootOf(error);

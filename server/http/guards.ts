@@ -26,12 +26,23 @@ export const securityHeaders = secureHeaders({
   permissionsPolicy: { camera: ['self'], microphone: [], geolocation: [] },
 });
 
-export const limitBody = bodyLimit({
+function refuseBody(): never {
+  throw new ApiError(413, 'too_large', 'A body is at most 2 MB');
+}
+
+const limitStreamedBody = bodyLimit({
   maxSize: LIMITS.bodyBytes,
-  onError() {
-    throw new ApiError(413, 'too_large', 'A body is at most 2 MB');
-  },
+  onError: refuseBody,
 });
+
+/** `bodyLimit` wraps every request in a web stream, so it runs only for a body of unknown length. */
+export const limitBody: MiddlewareHandler = (context, next) => {
+  const contentLength = context.req.header('Content-Length');
+  if (Number(contentLength) > LIMITS.bodyBytes) refuseBody();
+  return contentLength || context.req.method === 'GET'
+    ? next()
+    : limitStreamedBody(context, next);
+};
 
 /** Logs the route's pattern, never its address: that holds search words and barcodes. */
 export const logRequests =

@@ -2,7 +2,7 @@ import type { Rejection } from '@domain/api';
 import { beatsServer, CLOCK_AHEAD, isAhead } from '@domain/merge';
 import { keyOf, type Change } from '@domain/records';
 import { checkChange } from '@domain/schemas/changes';
-import type { Ledger } from '../stores';
+import type { LockedRecords } from '../stores';
 
 function rejectionOf(sent: unknown, reason: string): Rejection {
   const { type, id } = Object(sent) as Record<string, unknown>;
@@ -31,21 +31,21 @@ export function screenWrites(sent: unknown[], userId: string, now: number) {
   return { writes: [...latest.values()], rejected };
 }
 
-export async function applyWrites(ledger: Ledger, writes: Change[]) {
-  const held = await ledger.stamps(writes);
-  const wins = (write: Change) =>
-    beatsServer(write.updatedAt, held.get(keyOf(write)));
-  const won = writes.filter(wins);
-  const counter = ledger.counter + won.length;
+export async function applyWrites(records: LockedRecords, writes: Change[]) {
+  const storedTimestamps = await records.getTimestamps(writes);
+  const isNewer = (write: Change) =>
+    beatsServer(write.updatedAt, storedTimestamps.get(keyOf(write)));
+  const won = writes.filter(isNewer);
+  const counter = records.counter + won.length;
   if (won.length > 0) {
-    await ledger.put(
+    await records.put(
       won.map((change, index) => ({
         change,
-        seq: ledger.counter + index + 1,
-        revised: held.has(keyOf(change)),
+        seq: records.counter + index + 1,
+        revised: storedTimestamps.has(keyOf(change)),
       })),
       counter,
     );
   }
-  return { counter, won, lost: writes.filter(write => !wins(write)) };
+  return { counter, won, lost: writes.filter(write => !isNewer(write)) };
 }

@@ -33,7 +33,7 @@ function startingPoint(
   return { from, reset };
 }
 
-export async function exchange(
+export async function exchangeChanges(
   { stores, now: clock }: ServerServices,
   account: Account,
   sent: { cursor: Cursor | null; writes: unknown[] },
@@ -41,7 +41,7 @@ export async function exchange(
   const now = clock();
   const user = userOf(account, now);
   const { writes, rejected } = screenWrites(sent.writes, account.id, now);
-  const nothingNew = {
+  const emptyReply = {
     changes: [],
     hasMore: false,
     reset: false,
@@ -55,41 +55,46 @@ export async function exchange(
     writes.length === 0 &&
     isCaughtUp(sent.cursor, account, now)
   ) {
-    return { ...nothingNew, cursor: writeCursor(sent.cursor) };
+    return { ...emptyReply, cursor: writeCursor(sent.cursor) };
   }
 
-  const reply = await stores.records.withLedger(account.id, async ledger => {
-    const { from, reset } = startingPoint(
-      sent.cursor,
-      account.epoch,
-      user.premium,
-      ledger.counter,
-    );
-    const { counter, won, lost } = await applyWrites(ledger, writes);
+  const reply = await stores.records.withAccountLock(
+    account.id,
+    async records => {
+      const { from, reset } = startingPoint(
+        sent.cursor,
+        account.epoch,
+        user.premium,
+        records.counter,
+      );
+      const { counter, won, lost } = await applyWrites(records, writes);
 
-    // All that a caught-up device lacks is what it has just sent.
-    const page =
-      from.seq === ledger.counter
-        ? []
-        : await ledger.list(from.seq, LIMITS.changesPerPage - lost.length);
-    const seq = page.at(-1)?.seq ?? counter;
-    const changes = page.filter(visibleTo(from, now)).map(row => row.change);
-    const paged = new Set(changes.map(keyOf));
-    const winners = await ledger.get(
-      lost.filter(write => !paged.has(keyOf(write))),
-    );
+      // All that a caught-up device lacks is what it has just sent.
+      const page =
+        from.seq === records.counter
+          ? []
+          : await records.list(from.seq, LIMITS.changesPerPage - lost.length);
+      const seq = page.at(-1)?.seq ?? counter;
+      const changes = page.filter(visibleTo(from, now)).map(row => row.change);
+      const paged = new Set(changes.map(keyOf));
+      const winners = await records.get(
+        lost.filter(write => !paged.has(keyOf(write))),
+      );
 
-    return {
-      ...nothingNew,
-      cursor: writeCursor({ ...from, seq }),
-      changes: [...changes, ...winners],
-      hasMore: seq < counter,
-      progress: seq < counter ? seq / counter : 1,
-      reset,
-      user: { ...user, ...settingsIn(won) },
-    };
-  });
+      return {
+        ...emptyReply,
+        cursor: writeCursor({ ...from, seq }),
+        changes: [...changes, ...winners],
+        hasMore: seq < counter,
+        progress: seq < counter ? seq / counter : 1,
+        reset,
+        user: { ...user, ...settingsIn(won) },
+      };
+    },
+  );
   if (!reply) throw notSignedIn();
+  // Repeated writes publish too: the first request may have failed just after its commit.
+  if (writes.length > 0) await stores.feed.publish(account.id);
   return reply;
 }
 

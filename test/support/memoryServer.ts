@@ -1,23 +1,20 @@
+import { setMaxListeners } from 'node:events';
 import { delay } from 'es-toolkit';
 import { pino } from 'pino';
 import type { Food } from '@domain/records';
 import { standInVerifier } from '../../dev/receipts';
 import { createApp } from '../../server/app';
+import type { Stores } from '../../server/stores';
 import { createMemoryStores } from './memoryStores';
 
-interface MemoryServerOptions {
-  catalogueFoods?: Food[];
-  now?: () => number;
-}
-
-/** The production routes over in-memory stores. Set `delayMs` or `isFailing` to degrade every request. */
-export function createMemoryServer({
-  catalogueFoods = [],
-  now = () => Date.now(),
-}: MemoryServerOptions = {}) {
+/**
+ * The production routes over `stores`, without a socket or an SMTP server.
+ * Set `delayMs` or `isFailing` to degrade every request.
+ */
+export function createInProcessServer(stores: Stores, now: () => number) {
   const codesByEmail = new Map<string, string>();
   const shutdown = new AbortController();
-  const stores = createMemoryStores(catalogueFoods);
+  setMaxListeners(0, shutdown.signal);
   const app = createApp({
     stores,
     mailer: {
@@ -29,7 +26,7 @@ export function createMemoryServer({
     authSecret: 'a-secret-for-the-in-memory-test-server',
     now,
     clientAddress: context => context.req.header('X-Forwarded-For') ?? 'local',
-    log: pino({ level: 'silent' }),
+    log: pino({ level: 'silent' }, { write() {} }),
     closing: shutdown.signal,
   });
 
@@ -50,5 +47,16 @@ export function createMemoryServer({
   };
   return server;
 }
+
+interface MemoryServerOptions {
+  catalogueFoods?: Food[];
+  now?: () => number;
+}
+
+export const createMemoryServer = ({
+  catalogueFoods = [],
+  now = () => Date.now(),
+}: MemoryServerOptions = {}) =>
+  createInProcessServer(createMemoryStores(catalogueFoods), now);
 
 export type MemoryServer = ReturnType<typeof createMemoryServer>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Mutex } from 'async-mutex';
 import { sortBy, uniq } from 'es-toolkit';
@@ -44,6 +45,7 @@ function createAccountStore(
   accounts: Accounts,
   events: EventEmitter,
 ): AccountStore {
+  const epoch = randomUUID();
   const removedIds = new Set<string>();
   return {
     async get(id) {
@@ -55,7 +57,7 @@ function createAccountStore(
         email,
         createdAt,
         counter,
-        epoch: 'memory',
+        epoch,
         defaultUnit:
           listLiveRecords(account, 'settings')[0]?.data.defaultUnit ?? null,
         subscriptions: [...account.subscriptions.values()],
@@ -93,12 +95,9 @@ function createAccountStore(
   };
 }
 
-function createRecordStore(
-  accounts: Accounts,
-  events: EventEmitter,
-): RecordStore {
+function createRecordStore(accounts: Accounts): RecordStore {
   return {
-    async withLedger(userId, callback) {
+    async withAccountLock(userId, callback) {
       const account = accounts.get(userId);
       if (!account) return null;
       const getChanges = (keys: RecordKey[]) =>
@@ -107,7 +106,7 @@ function createRecordStore(
         callback({
           counter: account.counter,
           get: async keys => getChanges(keys),
-          stamps: async keys =>
+          getTimestamps: async keys =>
             new Map(
               getChanges(keys).map(change => [keyOf(change), change.updatedAt]),
             ),
@@ -119,7 +118,6 @@ function createRecordStore(
           async put(rows, counter) {
             for (const row of rows) account.rows.set(keyOf(row.change), row);
             account.counter = counter;
-            events.emit(userId);
           },
         }),
       );
@@ -205,7 +203,7 @@ export function createMemoryStores(catalogueFoods: Food[]): Stores {
   const events = new EventEmitter().setMaxListeners(0);
   return {
     accounts: createAccountStore(accounts, events),
-    records: createRecordStore(accounts, events),
+    records: createRecordStore(accounts),
     codes: createCodeStore(),
     signIns: createSignInStore(),
     catalogue: createCatalogue(catalogueFoods),
@@ -213,6 +211,9 @@ export function createMemoryStores(catalogueFoods: Food[]): Stores {
       subscribe(userId, listener) {
         events.on(userId, listener);
         return () => events.off(userId, listener);
+      },
+      async publish(userId) {
+        events.emit(userId);
       },
     },
     async ping() {},

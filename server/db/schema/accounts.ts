@@ -77,8 +77,8 @@ export const signIns = pgTable(
 
 /**
  * One row, in a table that its migration makes unlogged. PostgreSQL empties it
- * after recovery or a failover, and a restored dump gives the table another
- * oid. Either may have lost writes, and either changes the sync epoch.
+ * after crash recovery or a failover. Either may have lost writes, and the new
+ * row changes the sync epoch.
  */
 export const syncEpoch = pgTable('sync_epoch', {
   single: boolean().primaryKey().default(true),

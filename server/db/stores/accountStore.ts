@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Account, AccountStore } from '../../stores';
-import type { Database } from '../database';
+import { drizzleOn, type Database } from '../database';
 import {
   deletedAccounts,
   subscriptions,
@@ -9,18 +9,25 @@ import {
   users,
 } from '../schema/accounts';
 import { settings } from '../schema/records';
+import { runTransaction } from '../transaction';
 import { announce } from './changeFeed';
 
 const hashOf = (id: string) => createHash('sha256').update(id).digest('hex');
+
+/**
+ * A dump carries `value` along. Restored into the same cluster, the row has a
+ * new xmin; restored into another, the system identifier differs.
+ */
+const selectEpoch = sql<string | null>`(
+  select left(md5(concat_ws(':', value, xmin, system_identifier)), 16)
+  from ${syncEpoch}, pg_control_system())`;
 
 export function accountStore(db: Database): AccountStore {
   const { userId, ...subscriptionColumns } = getTableColumns(subscriptions);
   const byId = db
     .select({
       user: users,
-      epoch: sql<
-        string | null
-      >`(select tableoid || '-' || left(value::text, 8) from ${syncEpoch})`,
+      epoch: selectEpoch,
       defaultUnit: settings.defaultUnit,
       subscription: subscriptionColumns,
     })
@@ -59,7 +66,8 @@ export function accountStore(db: Database): AccountStore {
       await db.insert(users).values(account).onConflictDoNothing();
     },
     remove: id =>
-      db.transaction(async tx => {
+      runTransaction(db.$client, async client => {
+        const tx = drizzleOn(client);
         await tx.delete(users).where(eq(users.id, id));
         await tx
           .insert(deletedAccounts)

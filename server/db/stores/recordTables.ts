@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, getTableColumns } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { groupBy, mapValues, omit } from 'es-toolkit';
 import type { Change, Instant, RecordType, Version } from '@domain/records';
@@ -32,7 +32,7 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   logEntry: logEntries,
 };
 
-interface Stamped {
+interface RecordHeader {
   id: string;
   updatedAt: Instant;
 }
@@ -45,7 +45,7 @@ export function recordTables(db: NodePgDatabase) {
   const ofMeals = and(ofUser(mealItems), amongIds(mealItems.mealId));
   const items = {
     get: db
-      .select()
+      .select(omit(getTableColumns(mealItems), ['userId', 'position']))
       .from(mealItems)
       .where(ofMeals)
       .orderBy(mealItems.position)
@@ -80,31 +80,25 @@ export function recordTables(db: NodePgDatabase) {
       if (savedMeals.length > 0) await replaceItems(userId, savedMeals);
     },
 
+    /** Returns the records in the order of `headers`. */
     async read<T extends RecordType>(
       userId: string,
       type: T,
-      wanted: Stamped[],
+      headers: RecordHeader[],
     ): Promise<Version<T>[]> {
-      if (wanted.length === 0) return [];
-      const chosen = { userId, ids: wanted.map(({ id }) => id) };
-      const rows = new Map(
-        (await tables[type].get.execute(chosen)).map(row => [row.id, row]),
-      );
-      const itemRows = groupBy(
-        type === 'meal' ? await items.get.execute(chosen) : [],
+      if (headers.length === 0) return [];
+      const filter = { userId, ids: headers.map(({ id }) => id) };
+      const rows = await tables[type].get.execute(filter);
+      const dataById = new Map(rows.map(row => [row.id, row.data]));
+      const itemsByMealId = groupBy(
+        type === 'meal' ? await items.get.execute(filter) : [],
         item => item.mealId,
       );
-      return wanted.map(({ id, updatedAt }) => {
-        const data = {
-          ...omit(rows.get(id) ?? {}, ['userId', 'id']),
-          ...(type === 'food' && { id, updatedAt, ownerId: userId }),
-          ...(type === 'meal' && {
-            items: (itemRows[id] ?? []).map(item =>
-              omit(item, ['userId', 'position']),
-            ),
-          }),
-        };
-        return { type, id, updatedAt, data } as Version<T>;
+      return headers.map(({ id, updatedAt }) => {
+        let data = dataById.get(id);
+        if (type === 'food') data = { ...data, id, updatedAt, ownerId: userId };
+        if (type === 'meal') data = { ...data, items: itemsByMealId[id] ?? [] };
+        return { type, id, updatedAt, data: data as object } as Version<T>;
       });
     },
   };

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 
 export type RecordTable = PgTable & { userId: PgColumn; id: PgColumn };
 
@@ -43,10 +44,15 @@ export function upsertRows(
 
 export function prepareRowStatements(db: NodePgDatabase, table: RecordTable) {
   const name = getTableName(table);
-  const chosen = and(ofUser(table), amongIds(table.id));
+  const isRequested = and(ofUser(table), amongIds(table.id));
+  const data = omit(getTableColumns(table), ['userId', 'id']);
   return {
-    get: db.select().from(table).where(chosen).prepare(`get_${name}`),
+    get: db
+      .select({ id: table.id, data })
+      .from(table)
+      .where(isRequested)
+      .prepare(`get_${name}`),
     put: upsertRows(db, table, [table.userId, table.id]).prepare(`put_${name}`),
-    remove: db.delete(table).where(chosen).prepare(`remove_${name}`),
+    remove: db.delete(table).where(isRequested).prepare(`remove_${name}`),
   };
 }

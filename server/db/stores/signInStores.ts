@@ -1,11 +1,13 @@
 import { and, eq, gt, not, or, sql } from 'drizzle-orm';
 import type { CodeStore, SignInStore } from '../../stores';
-import type { Database } from '../database';
+import { drizzleOn, type Database } from '../database';
 import { signInCodes as codes, signIns } from '../schema/accounts';
+import { runTransaction } from '../transaction';
 
 export const codeStore = (db: Database): CodeStore => ({
   add: (code, since, admits) =>
-    db.transaction(async tx => {
+    runTransaction(db.$client, async client => {
+      const tx = drizzleOn(client);
       await tx.execute(sql`select
         pg_advisory_xact_lock(1, hashtext(${code.clientHash})),
         pg_advisory_xact_lock(2, hashtext(${code.addressHash}))`);
