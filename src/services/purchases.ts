@@ -6,56 +6,74 @@ import type { DeviceStore } from './device/deviceStore';
 import { WHOLE } from './device/layout';
 import { startRetryLoop } from './sync/retryLoop';
 
-const LONGEST_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 export const isRefusedPurchase = (error: unknown) =>
   error instanceof BackendError &&
   ['not_verified', 'other_account'].includes(error.code);
 
-/** Gets each of the store's purchases recorded by the backend, however long that takes. */
+/** Sends each purchase to the backend, and retries until the backend accepts or refuses it. */
 export function startPurchaseRecorder(
   billing: Billing | null,
   store: DeviceStore,
   backend: AccountBackend,
 ) {
-  const known = () => Object.values(store.state.get().purchase?.[WHOLE] ?? {});
-  const keep = (purchase: Purchase, answered: boolean) =>
+  const listStored = () =>
+    Object.values(store.state.get().purchase?.[WHOLE] ?? {});
+  const listUnanswered = () => listStored().filter(({ answered }) => !answered);
+  const storePurchase = (purchase: Purchase, answered: boolean) =>
     store.keep('purchase', purchase.originalTransactionId, {
       purchase,
       answered,
     });
 
-  async function send(purchase: Purchase): Promise<void> {
+  async function sendPurchase(purchase: Purchase): Promise<void> {
     try {
       await store.keepUser(await backend.putSubscription(purchase));
-      await keep(purchase, true);
+      await storePurchase(purchase, true);
     } catch (error) {
-      if (isRefusedPurchase(error)) await keep(purchase, true);
+      if (isRefusedPurchase(error)) await storePurchase(purchase, true);
       throw error;
     }
   }
 
   const loop = startRetryLoop({
     async step() {
-      for (const { purchase, answered } of known()) {
-        if (!answered) await send(purchase);
-      }
+      for (const { purchase } of listUnanswered()) await sendPurchase(purchase);
       // A renewal, a lapse, or a purchase that finished while the app was closed.
       const status = await billing?.getStatus();
-      if (status && !known().some(({ purchase }) => isEqual(purchase, status)))
-        await send(status);
+      if (
+        status &&
+        !listStored().some(({ purchase }) => isEqual(purchase, status))
+      )
+        await sendPurchase(status);
       return false;
     },
-    longestDelay: () => LONGEST_DELAY_MS,
+    longestDelay: () => MAX_RETRY_DELAY_MS,
+  });
+
+  // A new cursor means that the backend is reachable, or that a reset has requeued the purchases.
+  let lastCursor = store.syncState().cursor;
+  const unsubscribe = store.state.subscribe(() => {
+    const { cursor } = store.syncState();
+    if (cursor !== lastCursor && listUnanswered().length > 0) loop.wake();
+    lastCursor = cursor;
   });
 
   return {
-    /** Rejects if the first try fails. Unless it was refused, later tries follow. */
+    /** Rejects if the first attempt fails. Unless the backend refused it, retries follow. */
     async record(purchase: Purchase): Promise<void> {
-      await keep(purchase, false);
-      await send(purchase).finally(loop.wake);
+      try {
+        await storePurchase(purchase, false);
+        await sendPurchase(purchase);
+      } finally {
+        loop.wake();
+      }
     },
     resume: loop.wake,
-    stop: loop.stop,
+    stop() {
+      unsubscribe();
+      loop.stop();
+    },
   };
 }

@@ -1,7 +1,7 @@
 import type { User } from '@domain/api';
 import type { AppServices } from './appServices';
 import type { SignInEnd } from './backend/backend';
-import { unreadable } from './device/transaction';
+import { unreadable, writeEntries } from './device/transaction';
 import { PlainError, reportError } from './errors';
 import { createObservable } from './observable';
 import { openAccount, type OpenAccount } from './openAccount';
@@ -12,7 +12,7 @@ const KEY = 'session';
 export type Leaving = SignInEnd | 'signedOut';
 
 /** Who is signed in on this device, or how the last sign-in ended. */
-type Remembered = { user: User } | { left: Leaving; email?: string } | null;
+type StoredSession = { user: User } | { left: Leaving; email?: string } | null;
 
 export type SessionState =
   | { status: 'starting' }
@@ -27,11 +27,11 @@ export function createSession(services: AppServices) {
   let channel: ReturnType<typeof tabs.channel> | null = null;
   let account: OpenAccount | null = null;
 
-  const recall = async () =>
-    JSON.parse((await storage.getMany([KEY]))[KEY] ?? 'null') as Remembered;
+  const readSession = async () =>
+    JSON.parse((await storage.getMany([KEY]))[KEY] ?? 'null') as StoredSession;
 
-  async function remember(remembered: Remembered): Promise<void> {
-    await storage.setMany({ [KEY]: JSON.stringify(remembered) });
+  async function writeSession(stored: StoredSession): Promise<void> {
+    await writeEntries(storage, { [KEY]: JSON.stringify(stored) });
     channel?.post([]);
   }
 
@@ -40,20 +40,20 @@ export function createSession(services: AppServices) {
     account = null;
   }
 
-  /** Makes a change, then brings this tab in line with what is remembered. */
+  /** Makes a change, then brings this tab in line with the stored session. */
   const settle = (change?: () => Promise<void>) =>
     tabs
       .lock(SESSION_STORAGE, async () => {
         await change?.();
-        const remembered = await recall();
-        if (!remembered || !('user' in remembered)) {
+        const stored = await readSession();
+        if (!stored || !('user' in stored)) {
           closeAccount();
-          state.set({ status: 'signedOut', ...remembered });
-        } else if (remembered.user.id !== account?.userId) {
+          state.set({ status: 'signedOut', ...stored });
+        } else if (stored.user.id !== account?.userId) {
           closeAccount();
           const opened: OpenAccount = await openAccount(
             services,
-            remembered.user,
+            stored.user,
             end => leave(opened, end),
           );
           account = opened;
@@ -73,16 +73,12 @@ export function createSession(services: AppServices) {
     settle(async () => {
       if (leaving !== account) return;
       closeAccount();
-      const remembered = await recall();
+      const stored = await readSession();
       if (left !== 'expired') await leaving.store.erase();
-      if (
-        remembered &&
-        'user' in remembered &&
-        remembered.user.id === leaving.userId
-      ) {
-        await remember({
+      if (stored && 'user' in stored && stored.user.id === leaving.userId) {
+        await writeSession({
           left,
-          ...(left === 'expired' && { email: remembered.user.email }),
+          ...(left === 'expired' && { email: stored.user.email }),
         });
       }
     });
@@ -90,17 +86,13 @@ export function createSession(services: AppServices) {
   /** Offline this fails, and is tried again at the next start. */
   async function tellServerOfSignOut(): Promise<void> {
     const isOwed = async () => {
-      const remembered = await recall();
-      return (
-        remembered !== null &&
-        'left' in remembered &&
-        remembered.left === 'signedOut'
-      );
+      const stored = await readSession();
+      return stored !== null && 'left' in stored && stored.left === 'signedOut';
     };
     if (!(await isOwed())) return;
     await backend.signOut();
     await settle(async () => {
-      if (await isOwed()) await remember(null);
+      if (await isOwed()) await writeSession(null);
     });
   }
 
@@ -121,7 +113,7 @@ export function createSession(services: AppServices) {
     requestCode: backend.requestCode,
     async signIn(email: string, code: string): Promise<void> {
       const user = await backend.verifyCode(email, code);
-      await settle(() => remember({ user }));
+      await settle(() => writeSession({ user }));
     },
     async signOut(leaving: OpenAccount): Promise<void> {
       await leave(leaving, 'signedOut');

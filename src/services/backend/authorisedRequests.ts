@@ -25,25 +25,34 @@ export function authorisedRequests(
     return tokens?.userId === userId ? tokens : null;
   }
 
-  async function replace(refused: string | undefined): Promise<string> {
+  async function refreshAccessToken(
+    rejectedToken: string | undefined,
+  ): Promise<string> {
     const tokens = await ownTokens();
-    if (tokens && tokens.accessToken !== refused) return tokens.accessToken;
+    if (tokens && tokens.accessToken !== rejectedToken)
+      return tokens.accessToken;
     if (!tokens && !store.usesCookie) throw signedOut();
 
     const reply = await request<SignInReply>(http, {
       method: 'POST',
       url: '/auth/refresh',
-      data: { refreshToken: tokens?.refreshToken, cookie: store.usesCookie },
+      data: {
+        refreshToken: tokens?.refreshToken,
+        cookie: store.usesCookie,
+        userId,
+      },
     });
     // Tabs share the cookie, and someone else may have signed in with another.
-    const leftMeanwhile = tokens && !(await ownTokens());
-    if (reply.user.id !== userId || leftMeanwhile) throw signedOut();
+    const hasSignedOut = tokens && !(await ownTokens());
+    if (reply.user.id !== userId || hasSignedOut) throw signedOut();
     await keepTokens(store, reply);
     return reply.accessToken;
   }
 
-  const freshToken = (refused?: string) =>
-    (refreshing ??= replace(refused).finally(() => (refreshing = null)));
+  const freshToken = (rejectedToken?: string) =>
+    (refreshing ??= refreshAccessToken(rejectedToken).finally(
+      () => (refreshing = null),
+    ));
 
   return async function send<T>(config: AxiosRequestConfig): Promise<T> {
     const sendWith = (token: string) =>

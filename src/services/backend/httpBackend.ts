@@ -78,8 +78,8 @@ function accountBackend(
           data,
         })
       ).user,
-    exportAccount: format =>
-      send<string>({
+    async exportAccount(format) {
+      const text = await send<string>({
         url: '/account/export',
         params: { format },
         responseType: 'text',
@@ -87,7 +87,10 @@ function accountBackend(
         transformResponse: (body: string, _headers, status) =>
           status === 200 ? body : JSON.parse(body),
         timeout: EXPORT_TIMEOUT_MS,
-      }),
+      });
+      // Decoding a response usually drops the byte order mark, which Excel needs to read UTF-8.
+      return format === 'csv' ? text.replace(/^\ufeff?/, '\ufeff') : text;
+    },
     deleteAccount: () => send({ method: 'DELETE', url: '/account' }),
   };
 }

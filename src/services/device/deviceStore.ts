@@ -4,7 +4,7 @@ import type { Edit, RecordKey } from '@domain/records';
 import type { AppServices } from '../appServices';
 import { PlainError, reportError } from '../errors';
 import { createObservable } from '../observable';
-import { acceptReply, nextBatch, type Batch } from './exchange';
+import { acceptReply, buildBatch, type Batch } from './exchange';
 import { FORMAT, prepareStorage } from './format';
 import {
   keyFor,
@@ -29,6 +29,8 @@ type LocalSection = 'openedFood' | 'draft' | 'purchase';
 
 const ALWAYS_IN_MEMORY = new Set(START_KEYS);
 
+export const getStorageName = (userId: string) => `gramsmith-${userId}`;
+
 const firstSyncState = (user: User): SyncState => ({
   user,
   cursor: null,
@@ -44,7 +46,7 @@ export async function openDeviceStore(
   { openStorage, tabs, now, crashReporter }: StoreServices,
   user: User,
 ) {
-  const name = `gramsmith-${user.id}`;
+  const name = getStorageName(user.id);
   const storage = openStorage(name);
   const state = createObservable<DeviceState>({});
 
@@ -128,7 +130,7 @@ export async function openDeviceStore(
     settleRejected: (record: RecordKey, choice: 'retry' | 'discard') =>
       transact(tx => settleRejected(tx, record, choice)),
 
-    nextBatch: () => transact(tx => nextBatch(tx, now())),
+    buildBatch: () => transact(tx => buildBatch(tx, now())),
 
     acceptReply: (batch: Batch, reply: SyncReply) =>
       transact(tx => acceptReply(tx, batch, reply, now())),

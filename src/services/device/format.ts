@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../appServices';
 import { PlainError } from '../errors';
 import { keyFor } from './layout';
+import { writeEntries } from './transaction';
 
 /** Reads one format and returns the values that make it the next. */
 export type Migration = (
@@ -25,7 +26,7 @@ export async function prepareStorage(
   const newest = migrations.length + 1;
   const stored = (await storage.getMany([FORMAT_KEY]))[FORMAT_KEY];
   if (!stored)
-    return storage.setMany({ ...initial, [FORMAT_KEY]: String(newest) });
+    return writeEntries(storage, { ...initial, [FORMAT_KEY]: String(newest) });
 
   let format = Number(stored);
   if (!(format <= newest)) {
@@ -34,7 +35,7 @@ export async function prepareStorage(
     );
   }
   for (const migration of migrations.slice(format - 1)) {
-    await storage.setMany({
+    await writeEntries(storage, {
       ...(await migration(storage)),
       [FORMAT_KEY]: String(++format),
     });

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit';
 import type { KeyValueStorage } from '../appServices';
 import { PlainError } from '../errors';
 import {
@@ -12,32 +13,48 @@ import {
   type SyncState,
 } from './layout';
 
+/** SQLite before Android 12 takes at most 999 parameters in a query. */
+const MAX_KEYS_PER_READ = 900;
+
 export const unreadable = (cause: unknown) =>
   new PlainError(
     'Couldn’t read the data on this device. Nothing was changed.',
     { cause },
   );
 
+/** Writes all of `entries` or none, and rejects with a message for the user. */
+export const writeEntries = (
+  storage: KeyValueStorage,
+  entries: Record<string, string>,
+) =>
+  storage.setMany(entries).catch((cause: unknown) => {
+    throw new PlainError(
+      'Couldn’t save on this device. Free some space and try again.',
+      { cause },
+    );
+  });
+
 /** Reads afresh from storage, and writes all of its changes or none. */
 export class Transaction {
   readonly values = new Map<string, unknown>();
   readonly changed = new Set<string>();
-  /** Keys that nothing points to any more. */
-  readonly litter: string[] = [];
+  /** Keys to remove after the commit. */
+  readonly obsoleteKeys: string[] = [];
 
   constructor(readonly storage: KeyValueStorage) {}
 
   async load(keys: string[]): Promise<void> {
-    const missing = [...new Set(keys)].filter(key => !this.values.has(key));
-    if (missing.length === 0) return;
+    const missingKeys = [...new Set(keys)].filter(key => !this.values.has(key));
     try {
-      const stored = await this.storage.getMany(missing);
-      for (const key of missing) {
-        const text = stored[key];
-        this.values.set(
-          key,
-          typeof text === 'string' ? JSON.parse(text) : undefined,
-        );
+      for (const batchKeys of chunk(missingKeys, MAX_KEYS_PER_READ)) {
+        const stored = await this.storage.getMany(batchKeys);
+        for (const key of batchKeys) {
+          const text = stored[key];
+          this.values.set(
+            key,
+            typeof text === 'string' ? JSON.parse(text) : undefined,
+          );
+        }
       }
     } catch (error) {
       throw unreadable(error);
@@ -105,16 +122,9 @@ export class Transaction {
     const texts = [...this.changed].map(
       key => [key, JSON.stringify(this.values.get(key))] as const,
     );
-    await this.storage
-      .setMany(Object.fromEntries(texts))
-      .catch((cause: unknown) => {
-        throw new PlainError(
-          'Couldn’t save on this device. Free some space and try again.',
-          { cause },
-        );
-      });
-    // The write has happened. Litter left behind is only wasted space.
-    if (this.litter.length > 0)
-      await this.storage.removeMany(this.litter).catch(() => {});
+    await writeEntries(this.storage, Object.fromEntries(texts));
+    // The commit has succeeded. A key that is not removed only wastes space.
+    if (this.obsoleteKeys.length > 0)
+      await this.storage.removeMany(this.obsoleteKeys).catch(() => {});
   }
 }

@@ -46,7 +46,7 @@ export function startSyncEngine(
     isDue = false;
     try {
       for (let more = true; more && !stopped;) {
-        const batch = await store.nextBatch();
+        const batch = await store.buildBatch();
         const reply = await backend.sync(batch.request, signal);
         await store.acceptReply(batch, reply);
         setProblem(null);
@@ -121,8 +121,8 @@ export function startSyncEngine(
   return {
     connection,
     resume,
-    /** Resolves once everything is sent and read; rejects when that fails. */
-    syncNow: () => syncIf(() => true),
+    /** Resolves once everything is sent and read. A failure rejects, and is retried in the background. */
+    syncNow: () => syncIf(() => true).finally(sending.wake),
     stop() {
       stopped = true;
       for (const unsubscribe of subscriptions) unsubscribe();
