@@ -24,4 +24,37 @@ const nodeProject = {
   transformIgnorePatterns: ['/node_modules/(?!(?:uuid|jose)/)'],
 };
 
-module.exports = { testTimeout: 60_000, projects: [nodeProject] };
+/** App tests (`*.test.tsx`) under the React Native preset. `*.ios.test.tsx` runs on iOS only. */
+const createPhoneProject = (platform, otherPlatform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch: ['<rootDir>/**/*.test.tsx', `!**/*.${otherPlatform}.test.tsx`],
+  moduleNameMapper,
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.ts'],
+  transform: {
+    '\\.(?:m?js|tsx?)$': [
+      'babel-jest',
+      {
+        plugins: [
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-export-namespace-from',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!@?react-native|@react-navigation|@sayem314|uuid/|jose/)',
+  ],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    nodeProject,
+    createPhoneProject('ios', 'android'),
+    createPhoneProject('android', 'ios'),
+  ],
+};

@@ -1,0 +1,7 @@
+export const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+export const TABLET_WINDOW = {
+  width: 1180,
+  height: 820,
+  scale: 2,
+  fontScale: 1,
+};
