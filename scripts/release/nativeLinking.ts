@@ -3,6 +3,9 @@ import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { PLATFORMS, type Platform } from './nativeBundles';
 
+/** Excluded from iOS in react-native.config.js. */
+const ANDROID_ONLY_LIBRARY = 'react-native-vision-camera-barcode-scanner';
+
 interface InstalledPackage {
   name: string;
   path: string;
@@ -39,6 +42,7 @@ export function findUnlinkedLibraries(): string[] {
   const messages: string[] = [];
   for (const { name } of packages.filter(isNativeLibrary)) {
     for (const platform of PLATFORMS) {
+      if (platform === 'ios' && name === ANDROID_ONLY_LIBRARY) continue;
       if (!dependencies[name]?.platforms[platform])
         messages.push(`${name} is not linked on ${platform}.`);
     }

@@ -1,19 +1,8 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type { ScannerProps } from '@/services/appServices';
-
-// A constant, because a new array identity reconfigures the camera session.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = [
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-];
+import { useBarcodeOutput } from './useBarcodeOutput';
 
 function subscribeToAppState(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -24,24 +13,17 @@ const isAppActive = () => AppState.currentState === 'active';
 
 function BarcodeCamera({ onCode, onProblem }: ScannerProps) {
   const isActive = useSyncExternalStore(subscribeToAppState, isAppActive);
-  const reportUnavailable = () => onProblem('unavailable');
-  const scannerOutput = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned([barcode]) {
-      if (barcode?.rawValue) onCode(barcode.rawValue);
-    },
-    onError: reportUnavailable,
-  });
+  const barcodeOutput = useBarcodeOutput({ onCode, onProblem });
 
   return (
     <Camera
       device="back"
       isActive={isActive}
-      outputs={[scannerOutput]}
+      outputs={[barcodeOutput]}
       // Android's default SurfaceView supports neither clipping nor layering.
       implementationMode="compatible"
       enableNativeTapToFocusGesture
-      onError={reportUnavailable}
+      onError={() => onProblem('unavailable')}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,6 +1,5 @@
 import { act, renderAsync } from '@testing-library/react-native';
 import { Camera, useCameraPermission } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { CameraScanner } from '@/native/CameraScanner';
 import { setAppState } from './support/appState';
 
@@ -8,23 +7,20 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   useCameraPermission: jest.fn(),
 }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(),
+jest.mock('@/native/useBarcodeOutput', () => ({
+  useBarcodeOutput: () => 'barcode output',
 }));
 
-const onCode = jest.fn();
 const onProblem = jest.fn();
 const requestPermission = jest.fn();
 
 const getCameraProps = () => jest.mocked(Camera).mock.lastCall[0];
-const getScannerOptions = () =>
-  jest.mocked(useBarcodeScannerOutput).mock.lastCall[0];
 
 function createScanner({ hasPermission }) {
   jest
     .mocked(useCameraPermission)
     .mockReturnValue({ hasPermission, requestPermission });
-  return <CameraScanner onCode={onCode} onProblem={onProblem} />;
+  return <CameraScanner onCode={jest.fn()} onProblem={onProblem} />;
 }
 
 beforeEach(() => setAppState('active'));
@@ -59,28 +55,16 @@ describe('without camera permission', () => {
 });
 
 describe('with camera permission', () => {
-  let view;
   beforeEach(async () => {
-    view = await renderAsync(createScanner({ hasPermission: true }));
+    await renderAsync(createScanner({ hasPermission: true }));
   });
 
   test('does not request the permission again', () => {
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
-  test('reports the digits of a scanned barcode', () => {
-    getScannerOptions().onBarcodeScanned([{ rawValue: '4006381333931' }]);
-
-    expect(onCode.mock.calls).toEqual([['4006381333931']]);
-  });
-
-  test.each([
-    ['no barcode', []],
-    ['an unreadable barcode', [{ rawValue: undefined }]],
-  ])('ignores a frame with %s', (_description, barcodes) => {
-    getScannerOptions().onBarcodeScanned(barcodes);
-
-    expect(onCode).not.toHaveBeenCalled();
+  test('attaches the barcode output to the camera', () => {
+    expect(getCameraProps().outputs).toEqual(['barcode output']);
   });
 
   test('reports "unavailable" on a camera error', () => {
@@ -89,14 +73,6 @@ describe('with camera permission', () => {
     );
 
     expect(onProblem.mock.calls).toEqual([['unavailable']]);
-  });
-
-  test('passes the same barcodeFormats array on every render', async () => {
-    const { barcodeFormats } = getScannerOptions();
-
-    await view.rerenderAsync(createScanner({ hasPermission: true }));
-
-    expect(getScannerOptions().barcodeFormats).toBe(barcodeFormats);
   });
 
   test('deactivates the camera while the app is in the background', () => {
