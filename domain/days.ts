@@ -1,10 +1,12 @@
 import {
   addDays,
+  addMonths,
   format,
   isValid,
   lightFormat,
   parseISO,
   startOfISOWeek,
+  startOfMonth,
 } from 'date-fns';
 
 /** A local calendar day, `YYYY-MM-DD`. Days compare and sort as text. */
@@ -49,3 +51,16 @@ export const dayTitle = (day: Day, today: Day) =>
 /** "Today" or "4 Jan". */
 export const dayName = (day: Day, today: Day) =>
   nearName(day, today) ?? dateText(day, today);
+
+export const shiftMonth = (day: Day, offsetMonths: number) =>
+  dayOf(addMonths(noonOf(day), offsetMonths));
+
+const WEEKS_IN_CALENDAR = 6;
+
+/** The Mondays of a fixed-height calendar for the month that contains `day`. */
+export function getWeekStartsOfMonth(day: Day): Day[] {
+  const firstMonday = dayOf(startOfISOWeek(startOfMonth(noonOf(day))));
+  return Array.from({ length: WEEKS_IN_CALENDAR }, (_, index) =>
+    shiftDay(firstMonday, 7 * index),
+  );
+}

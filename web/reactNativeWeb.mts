@@ -20,7 +20,7 @@ const worklets = () =>
     configFile: false,
     babelHelpers: 'bundled',
     skipPreflightCheck: true,
-    extensions: ['.js', '.tsx'],
+    extensions: ['.js', '.ts', '.tsx'],
     include: [
       /src\/components\//,
       /node_modules\/react-native-(?:reanimated|worklets|gesture-handler)\//,

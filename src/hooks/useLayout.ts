@@ -1,16 +1,27 @@
 import { useWindowDimensions } from 'react-native';
-import { size } from '@/theme';
+import { browserFontScale, size } from '@/theme';
 
-const ROOMY_WIDTH = 1_080;
-const CRAMPED_WIDTH = 300;
+const DESKTOP_MIN_WIDTH = 1_080;
+const NARROW_MAX_WIDTH = 360;
+const STACKED_MAX_WIDTH = 300;
+const SHORT_MAX_HEIGHT = 480;
 
 export function useLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = systemFontScale * browserFontScale;
+  const scaledWidth = width / fontScale;
+  const isShort = height < SHORT_MAX_HEIGHT && height < width;
+  const isWide = width >= size.wide && !isShort;
   return {
-    isWide: width >= size.wide,
-    isRoomy: width / fontScale >= ROOMY_WIDTH,
-    /** Large text on a phone: what stands side by side must stack. */
-    isCramped: width / fontScale < CRAMPED_WIDTH,
+    /** A tablet or computer: side rail, two columns and dialogs. */
+    isWide,
+    isDesktop: isWide && scaledWidth >= DESKTOP_MIN_WIDTH,
+    /** A small phone, or enlarged text. */
+    isNarrow: scaledWidth < NARROW_MAX_WIDTH,
+    /** Very large text on a phone: side-by-side content must stack. */
+    isStacked: scaledWidth < STACKED_MAX_WIDTH,
+    /** A phone in landscape. */
+    isShort,
     fontScale,
   };
 }

@@ -17,7 +17,7 @@ export function useMealBuilder(mealId: string) {
   const ask = useQuestion();
   const meals = useMeals();
   const editor = useDraftEditor(mealId);
-  const { draft, rows, saved, isUnsaved } = useMealDraft(mealId);
+  const { draft, rows, saved, tally, isUnsaved } = useMealDraft(mealId);
   const [tried, setTried] = useState<'save' | 'use' | null>(null);
   const nameRef = useRef<{ focus(): void }>(null);
   const name = check(mealNameForm, { name: draft.name });
@@ -52,6 +52,7 @@ export function useMealBuilder(mealId: string) {
   return {
     draft,
     saved,
+    tally,
     nameRef,
     nameProblem: tried === 'save' && 'problem' in name ? name.problem : null,
     problem: tried && problem,

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { check } from '@domain/schemas/fields';
 import { CODE_DIGITS, codeField, emailField } from '@domain/schemas/signIn';
 import { messageOf } from '@/services/errors';
@@ -14,6 +15,23 @@ export function useSignIn(knownEmail = '') {
   const [sent, setSent] = useState<{ to: string; again: boolean } | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const [isBusy, setBusy] = useState(false);
+
+  function changeEmail() {
+    setSent(null);
+    setProblem(null);
+  }
+
+  useEffect(() => {
+    if (!sent || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        changeEmail();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [sent]);
 
   async function submit(
     rule: typeof emailRule,
@@ -49,9 +67,6 @@ export function useSignIn(knownEmail = '') {
       submit(codeRule, code, digits =>
         session.signIn(sent?.to ?? email, digits),
       ),
-    changeEmail() {
-      setSent(null);
-      setProblem(null);
-    },
+    changeEmail,
   };
 }

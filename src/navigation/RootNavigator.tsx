@@ -1,8 +1,11 @@
+import type { NavigationState } from '@react-navigation/native';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import { useSetAtom } from 'jotai';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { screenLayer } from '@/components/navigation/screenLayer';
 import { useLayout } from '@/hooks/useLayout';
@@ -23,6 +26,7 @@ import { PaywallScreen } from '@/screens/profile/PaywallScreen';
 import { SlotEditorScreen } from '@/screens/profile/SlotEditorScreen';
 import { SyncStatusScreen } from '@/screens/profile/SyncStatusScreen';
 import { CopyEntriesScreen } from '@/screens/today/CopyEntriesScreen';
+import { noticeAtom } from '@/store/atoms/prompts';
 import { colors } from '@/theme';
 import { links } from './links';
 import type { Routes } from './routes';
@@ -48,9 +52,21 @@ const OVERLAID: StackNavigationOptions = {
 
 export function RootNavigator({ startsAtToday }: { startsAtToday: boolean }) {
   const { isWide } = useLayout();
+  const setNotice = useSetAtom(noticeAtom);
+  const previousStackIndex = useRef(0);
+
+  /** A confirmation follows the user back through the stack, but not onto a newly opened screen. */
+  function dismissNoticeOnPush(state: NavigationState | undefined) {
+    const stackIndex = state?.index ?? 0;
+    if (stackIndex > previousStackIndex.current)
+      setNotice(notice => (notice?.isError ? notice : null));
+    previousStackIndex.current = stackIndex;
+  }
+
   return (
     <NavigationContainer
       linking={links}
+      onStateChange={dismissNoticeOnPush}
       theme={THEME}
       documentTitle={PAGE_TITLE}
       initialState={startsAtToday ? AT_TODAY : undefined}>

@@ -1,5 +1,5 @@
 import { Provider, useAtomValue } from 'jotai';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { WindowRoot } from '@/components/layout/WindowRoot';
 import { QuestionSheet } from '@/components/modals/QuestionSheet';
 import { useAccountAtoms } from '@/hooks/useAccountAtoms';
 import { AccountContext } from '@/hooks/useServices';
@@ -32,10 +32,10 @@ export default function SignedInApp({ account, startsAtToday }: Props) {
   return (
     <AccountContext value={account}>
       <Provider store={atoms}>
-        <GestureHandlerRootView>
+        <WindowRoot>
           <Stage startsAtToday={startsAtToday} />
           <QuestionSheet />
-        </GestureHandlerRootView>
+        </WindowRoot>
       </Provider>
     </AccountContext>
   );

@@ -1,3 +1,4 @@
+export * from './browserFontScale';
 export * from './colors';
 export * from './radii';
 export * from './spacing';

@@ -4,6 +4,7 @@ export const size = {
   /** The least that a thumb can hit. */
   target: 44,
   control: 48,
+  titleBar: 56,
   /** From this width on: a side rail, two columns and dialogs. */
   wide: 768,
 } as const;

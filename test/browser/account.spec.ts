@@ -24,6 +24,12 @@ test('the log downloads as CSV with a row per food', async ({ app }) => {
   );
 });
 
+test('the CSV starts with a byte order mark, so Excel reads it as UTF-8', async ({
+  app,
+}) => {
+  expect(await downloadExport(app, 'Export my log')).toMatch(/^\ufeffDate,/);
+});
+
 test('the account downloads as JSON', async ({ app }) => {
   const { records } = JSON.parse(
     await downloadExport(app, 'Export everything'),

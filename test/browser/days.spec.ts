@@ -114,3 +114,16 @@ test('a goal change applies from today, whichever day is on screen', async ({
     'Protein: target 180 g, actual 0 g, remaining 180 g',
   );
 });
+
+test('the calendar opens a day in another month', async ({
+  app,
+  signInWithRecords,
+}) => {
+  await signInWithRecords();
+  await app.page.goto('/?day=2099-03-31');
+  await app.clickButton('Go to a day');
+  await app.clickButton('Previous month');
+  await app.getRadio(/ 10 February$/).click();
+
+  await expect(app.getHeading(/, 10 Feb 2099$/)).toBeVisible();
+});

@@ -119,3 +119,14 @@ test('+ keeps the sheet open and updates what the slot has left', async ({
 
   await expect(app.getGroup('Left in Dinner')).toContainText('P 10C 60F 15.4');
 });
+
+test('dragging a sheet’s header down closes it', async ({
+  app,
+  signInWithRecords,
+}) => {
+  await signInWithRecords();
+  await app.page.goto('/add?mealId=new');
+  await app.dragElement(app.getHeading('Add to the meal'), { x: 0, y: 200 });
+
+  await expect(app.dayTotals).toBeVisible();
+});

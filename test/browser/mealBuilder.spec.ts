@@ -126,6 +126,7 @@ test.describe('with a driver meal open', () => {
 
   test('a draft survives a reload', async ({ app }) => {
     await app.fillFields({ 'Meal name': 'Prep B', 'Protein target': '41' });
+    await app.waitForDeviceWrites();
     await app.page.reload();
 
     await expect(app.getField('Meal name')).toHaveValue('Prep B');

@@ -13,6 +13,7 @@ import { Text } from '@/components/layout/Text';
 import { MacroLine } from '@/components/macros/MacroLine';
 import { MacroTiles } from '@/components/macros/MacroTiles';
 import { TallyCard } from '@/components/macros/TallyCard';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useSinglePress } from '@/hooks/useSinglePress';
 import { AskFields, type AskFieldsProps } from './AskFields';
 import { ServingCard } from './ServingCard';
@@ -44,6 +45,7 @@ export function ServingScreen({
   ...fields
 }: Props) {
   const { food, form, tallies } = fields;
+  const isKeyboardVisible = useKeyboardVisible();
   const [hasTried, setTried] = useState(false);
   const reading = readAsk(food, form);
   const unit = unitInUse(food, form);
@@ -66,15 +68,26 @@ export function ServingScreen({
       action={titleAction}
       width={820}
       footer={
-        <Columns>
-          {placeButton}
-          <ActionButton
-            label={
-              serving ? `${verb} ${formatAmount(serving.amount, unit)}` : verb
-            }
-            onPress={submit}
-          />
-        </Columns>
+        <>
+          {/* The keyboard covers the serving card on a phone. */}
+          {isKeyboardVisible && (
+            <Row spread wraps>
+              <Text variant="headline">
+                {serving ? formatAmount(serving.amount, unit) : '–'}
+              </Text>
+              <MacroLine macros={macros} />
+            </Row>
+          )}
+          <Columns>
+            {placeButton}
+            <ActionButton
+              label={
+                serving ? `${verb} ${formatAmount(serving.amount, unit)}` : verb
+              }
+              onPress={submit}
+            />
+          </Columns>
+        </>
       }>
       <Column gap="none">
         <Heading variant="title">{food.name}</Heading>

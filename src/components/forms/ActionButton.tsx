@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { Text } from '@/components/layout/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { colors, radius, size, space } from '@/theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,7 +24,8 @@ export function ActionButton({
 }: Props) {
   const accent = danger ? 'error' : 'action';
   const tone = kind === 'solid' ? 'onAction' : accent;
-  const isSmall = kind === 'link' || kind === 'chip';
+  const { isNarrow } = useLayout();
+  const isSmall = isNarrow || kind === 'link' || kind === 'chip';
   return (
     <Touchable
       {...rest}

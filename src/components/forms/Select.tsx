@@ -67,7 +67,7 @@ function Wheel<T extends string>({
   );
 }
 
-/** The platform's own picker, lying unseen over a field drawn like the others. */
+/** The platform's picker, as a transparent overlay on a field styled like the others. */
 export function Select<T extends string>(props: Props<T>) {
   const { value, options, onChange, face, bare, tone, boxStyle, ...field } =
     props;
@@ -93,7 +93,7 @@ export function Select<T extends string>(props: Props<T>) {
           onValueChange={chosen => onChange(chosen)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={styles.unseen}>
+          style={styles.overlay}>
           {itemsOf(options)}
         </Picker>
       )}
@@ -111,13 +111,14 @@ const styles = StyleSheet.create({
     backgroundColor: 'transparent',
   },
   // Safari zooms in on a control whose text is under 16 px.
-  unseen: {
+  overlay: {
     position: 'absolute',
     top: 0,
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view with an opacity of 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
     fontSize: 16,
   },
   wheelItem: { color: colors.text },

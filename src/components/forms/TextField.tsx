@@ -66,6 +66,8 @@ export function TextField({
         placeholderTextColor={colors.quiet}
         cursorColor={colors.action}
         autoComplete="off"
+        // Inside a Modal, focus() fails until the field is attached to a window; autoFocus waits for that.
+        autoFocus={selectionTurn !== undefined}
         blurOnSubmit={!onSubmit}
         onSubmitEditing={() => onSubmit?.()}
         {...input}

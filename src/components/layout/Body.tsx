@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { colors, space } from '@/theme';
 import { Column } from './Stacks';
 
 export interface BodyProps {
   children?: ReactNode;
-  /** Stays above what scrolls. */
+  /** Fixed above the scrolling content. */
   pinned?: ReactNode;
   footer?: ReactNode;
-  /** The children are a list that scrolls by itself. */
+  /** `children` scroll by themselves. */
   isList?: boolean;
 }
 
-/** What lies under a screen's title: content that scrolls, a notice and the main actions. */
+/** The area below a screen's title: scrolling content, the notice and the main actions. */
 export function Body({
   children,
   pinned,
@@ -20,16 +21,23 @@ export function Body({
   isList,
   notice,
 }: BodyProps & { notice?: ReactNode }) {
+  // In landscape, a fixed footer and the keyboard would leave no room for a field.
+  const isFooterInline = useLayout().isShort && !isList;
   return (
     <>
       {pinned && <Column style={styles.pinned}>{pinned}</Column>}
       {isList ? (
         <View style={styles.list}>{children}</View>
       ) : (
-        <ScrollView {...scrolling}>{children}</ScrollView>
+        <ScrollView {...SCROLL_PROPS}>
+          {children}
+          {isFooterInline && footer}
+        </ScrollView>
       )}
       {notice}
-      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {footer && !isFooterInline && (
+        <Column style={styles.footer}>{footer}</Column>
+      )}
     </>
   );
 }
@@ -46,7 +54,9 @@ const styles = StyleSheet.create({
   },
 });
 
-export const scrolling = {
+export const SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
+  // iOS number pads have no return key. react-native-web would blur on any scroll.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
   contentContainerStyle: styles.content,
 } as const;

@@ -17,7 +17,7 @@ export function BrandPage({ children }: { children?: ReactNode }) {
           <Column gap="ms" style={styles.mark}>
             <BrandMark size={64} color={colors.onBrand} />
             <Text
-              variant="headline"
+              variant="logo"
               tone="onBrand"
               style={styles.name}
               maxFontSizeMultiplier={1.4}>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     padding: space.md,
   },
   mark: { alignItems: 'center' },
-  name: { fontSize: 32, lineHeight: 40, letterSpacing: -0.5 },
+  name: { letterSpacing: -0.5 },
   card: {
     width: '100%',
     maxWidth: 400,

@@ -1,56 +1,71 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
-import { colors, radius, space } from '@/theme';
+import { colors, radius, size, space } from '@/theme';
+import { useDismissGesture } from './useDismissGesture';
 
 export interface FrameProps {
   title: string;
   onClose(): void;
-  /** Keeps one height while its content changes. */
+  /** Keeps a fixed height while the content changes. */
   tall?: boolean;
-  /** The dialog's width on a wide screen. */
+  /** The dialog's maximum width on a wide screen. */
   width?: number;
-  /** A Modal around it is announced as the dialog already. */
+  /** The enclosing Modal already has the dialog role. */
   isInModal?: boolean;
+  /** Another screen is stacked above this one. */
+  isCovered?: boolean;
 }
 
-/** A full page or a bottom sheet on a phone, and a dialog on anything wider. */
+interface Props extends FrameProps {
+  phonePresentation: 'page' | 'sheet';
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/** A full page or a bottom sheet on a phone, and a dialog on a wide screen. */
 export function Frame({
-  onPhone,
+  phonePresentation,
   title,
   onClose,
   tall,
   width = 520,
   isInModal,
+  isCovered,
+  header,
   children,
-}: FrameProps & { onPhone: 'page' | 'sheet'; children: ReactNode }) {
-  const { top, bottom, left, right } = useSafeAreaInsets();
-  const shape = useLayout().isWide ? 'dialog' : onPhone;
-  const clear = {
-    paddingBottom: bottom,
-    paddingLeft: left,
-    paddingRight: right,
+}: Props) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisible();
+  const { isWide: isDialog, isShort } = useLayout();
+  const isSheet = !isDialog && phonePresentation === 'sheet';
+  const isOverlay = isDialog || isSheet;
+  const dismissal = useDismissGesture(isSheet, onClose);
+  const safeAreaPadding = {
+    paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
   };
-  const isOverlaid = shape !== 'page';
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={isOverlaid ? styles.scrim : styles.page}>
+    <View
+      style={[
+        isOverlay ? styles.scrim : styles.page,
+        isDialog && isCovered && styles.hidden,
+      ]}>
       <View
         style={[
-          styles.stage,
-          { marginTop: top },
-          shape === 'sheet' && styles.sheetStage,
-          shape === 'dialog' && styles.dialogStage,
+          styles.fill,
+          { marginTop: insets.top },
+          isSheet && styles.sheetContainer,
+          isSheet && !isKeyboardVisible && !isShort && styles.belowTitleBar,
+          isDialog && styles.dialogContainer,
         ]}>
-        {isOverlaid && (
+        {isOverlay && (
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -58,33 +73,41 @@ export function Frame({
             onPress={onClose}
           />
         )}
-        <View
+        <Animated.View
           {...(!isInModal && {
-            role: isOverlaid ? 'dialog' : 'main',
+            role: isOverlay ? 'dialog' : 'main',
             'aria-label': title,
           })}
-          accessibilityViewIsModal={isOverlaid}
+          accessibilityViewIsModal={isOverlay}
           style={[
-            shape === 'dialog'
+            isDialog
               ? [styles.panel, styles.dialog, { maxWidth: width }]
-              : clear,
-            shape === 'sheet' && styles.panel,
-            (tall || !isOverlaid) && styles.stage,
+              : safeAreaPadding,
+            isSheet && styles.panel,
+            (tall || !isOverlay) && styles.fill,
+            dismissal.animatedStyle,
           ]}>
-          {shape === 'sheet' && <View style={styles.handle} />}
+          <GestureDetector gesture={dismissal.gesture}>
+            <View collapsable={false}>
+              {isSheet && <View style={styles.handle} />}
+              {header}
+            </View>
+          </GestureDetector>
           {children}
-        </View>
+        </Animated.View>
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1 },
-  sheetStage: { justifyContent: 'flex-end', paddingTop: space.xl },
-  dialogStage: {
+  hidden: { opacity: 0 },
+  fill: { flex: 1 },
+  sheetContainer: { justifyContent: 'flex-end' },
+  belowTitleBar: { paddingTop: size.titleBar },
+  dialogContainer: {
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.lg,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScreenNotice } from '@/components/feedback/NoticeBar';
 import { IconButton } from '@/components/forms/IconButton';
@@ -11,18 +12,22 @@ type Props = Omit<FrameProps, 'onClose'> & BodyProps & { action?: ReactNode };
 /** A screen stacked above the tabs. */
 export function Screen({ title, tall, width, action, ...body }: Props) {
   const goBack = useGoBack();
+  const isFocused = useIsFocused();
   return (
     <Frame
-      onPhone="page"
+      phonePresentation="page"
       title={title}
       onClose={goBack}
       tall={tall}
-      width={width}>
-      <TitleBar
-        title={title}
-        start={<IconButton icon="arrow-left" label="Back" onPress={goBack} />}
-        end={action}
-      />
+      width={width}
+      isCovered={!isFocused}
+      header={
+        <TitleBar
+          title={title}
+          start={<IconButton icon="arrow-left" label="Back" onPress={goBack} />}
+          end={action}
+        />
+      }>
       <Body {...body} notice={<ScreenNotice />} />
     </Frame>
   );

@@ -1,6 +1,12 @@
 import { mapValues } from 'es-toolkit';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { colors, type, type Tone, type TypeVariant } from '@/theme';
+import {
+  browserFontScale,
+  colors,
+  type,
+  type Tone,
+  type TypeVariant,
+} from '@/theme';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -8,6 +14,17 @@ interface Props extends TextProps {
   centred?: boolean;
   /** Takes the rest of its row, and wraps there. */
   fills?: boolean;
+}
+
+/** react-native-web ignores `maxFontSizeMultiplier`. */
+function limitBrowserFontScale(
+  variant: TypeVariant,
+  maxMultiplier?: number | null,
+) {
+  if (!maxMultiplier || browserFontScale <= maxMultiplier) return null;
+  const { fontSize, lineHeight } = type[variant];
+  const ratio = maxMultiplier / browserFontScale;
+  return { fontSize: fontSize * ratio, lineHeight: lineHeight * ratio };
 }
 
 export function Text({
@@ -24,6 +41,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
+        limitBrowserFontScale(variant, rest.maxFontSizeMultiplier),
         tones[tone],
         centred && styles.centred,
         fills && styles.fills,

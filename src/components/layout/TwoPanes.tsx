@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
-import { scrolling } from './Body';
+import { SCROLL_PROPS } from './Body';
 
 /** A wide screen's two columns. They scroll apart, so that the totals stay in sight. */
 export function TwoPanes({
@@ -15,11 +15,11 @@ export function TwoPanes({
 }) {
   return (
     <View style={styles.panes}>
-      <ScrollView {...scrolling} style={styles.main}>
+      <ScrollView {...SCROLL_PROPS} style={styles.main}>
         {children}
       </ScrollView>
       <ScrollView
-        {...scrolling}
+        {...SCROLL_PROPS}
         style={[styles.side, { width: sideWidth + 2 * space.md }]}>
         {side}
       </ScrollView>

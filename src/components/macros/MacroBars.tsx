@@ -5,11 +5,15 @@ import { formatNumber } from '@domain/numbers';
 import { Columns } from '@/components/layout/Columns';
 import { Column, Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { initialOf } from './MacroLine';
 import { SegmentBar } from './SegmentBar';
 
 export const inGrams = (grams: number) => `${formatNumber(grams)} g`;
 export const overBy = (remaining: number) => `over by ${inGrams(-remaining)}`;
+
+/** In a narrow column, wraps "over by 2.8 g" before the number instead of before the unit. */
+const joinUnitToNumber = (text: string) => text.replace(/ g$/, '\u00a0g');
 
 interface BarProps {
   macro: Macro;
@@ -19,19 +23,26 @@ interface BarProps {
   full?: boolean;
 }
 
-function spoken({ macro, target, actual, remaining }: BarProps): string {
+function getAccessibilityLabel({
+  macro,
+  target,
+  actual,
+  remaining,
+}: BarProps): string {
   const name = MACRO_LABELS[macro];
   if (target === null || remaining === null)
     return `${name}: actual ${inGrams(actual)}`;
-  const rest =
+  const remainingText =
     remaining < 0 ? overBy(remaining) : `remaining ${inGrams(remaining)}`;
-  return `${name}: target ${inGrams(target)}, actual ${inGrams(actual)}, ${rest}`;
+  return `${name}: target ${inGrams(target)}, actual ${inGrams(actual)}, ${remainingText}`;
 }
 
 const MacroBar = memo(function Bar(props: BarProps) {
   const { macro, target, actual, remaining, full } = props;
-  const over = Math.max(0, -(remaining ?? 0));
-  const figures = (
+  const { isNarrow } = useLayout();
+  const isRemainingInline = full && !isNarrow;
+  const excessGrams = Math.max(0, -(remaining ?? 0));
+  const actualText = (
     <Text variant="small" tone="quiet">
       <Text variant="smallStrong" tone={macro}>
         {full ? MACRO_LABELS[macro] : initialOf(macro)}
@@ -40,11 +51,11 @@ const MacroBar = memo(function Bar(props: BarProps) {
       {target === null ? ' g' : ` /\u00a0${formatNumber(target)}`}
     </Text>
   );
-  const rest =
+  const remainingText =
     remaining !== null &&
     (remaining < 0 ? (
       <Text variant="smallStrong" tone="error">
-        {overBy(remaining)}
+        {full ? overBy(remaining) : joinUnitToNumber(overBy(remaining))}
       </Text>
     ) : (
       <Text variant="small" tone="quiet">
@@ -53,26 +64,30 @@ const MacroBar = memo(function Bar(props: BarProps) {
     ));
 
   return (
-    <Column accessible role="img" aria-label={spoken(props)} gap="xs">
-      {full ? (
+    <Column
+      accessible
+      role="img"
+      aria-label={getAccessibilityLabel(props)}
+      gap="xs">
+      {isRemainingInline ? (
         <Row spread wraps>
-          {figures}
-          {rest}
+          {actualText}
+          {remainingText}
         </Row>
       ) : (
-        figures
+        actualText
       )}
       {target !== null && (
         <SegmentBar
           thick={full}
           whole={target}
           segments={[
-            { size: actual - over, tone: `${macro}Fill` },
-            { size: over, tone: 'error' },
+            { size: actual - excessGrams, tone: `${macro}Fill` },
+            { size: excessGrams, tone: 'error' },
           ]}
         />
       )}
-      {!full && rest}
+      {!isRemainingInline && remainingText}
     </Column>
   );
 });

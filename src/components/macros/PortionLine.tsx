@@ -3,6 +3,7 @@ import type { Serving } from '@domain/serving';
 import { formatAmount } from '@domain/units';
 import { Column, Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { MacroLine } from './MacroLine';
 
 interface Props {
@@ -14,10 +15,13 @@ interface Props {
 
 /** A food with its macros at the left and its amount at the right. */
 export function PortionLine({ food, serving, unit, note }: Props) {
+  const { isStacked } = useLayout();
+  const amountText = formatAmount(serving.amount, unit);
   return (
     <Row gap="ms" fills>
       <Column gap="none" fills>
         <Text variant="item">{food.name}</Text>
+        {isStacked && <Text variant="strong">{amountText}</Text>}
         <MacroLine macros={serving} after={food.brand ?? undefined} />
         {!!note && (
           <Text variant="caption" tone="quiet">
@@ -25,9 +29,11 @@ export function PortionLine({ food, serving, unit, note }: Props) {
           </Text>
         )}
       </Column>
-      <Text variant="item" style={styles.amount}>
-        {formatAmount(serving.amount, unit)}
-      </Text>
+      {!isStacked && (
+        <Text variant="item" style={styles.amount}>
+          {amountText}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -31,16 +31,19 @@ interface Props {
 export function MealCard({ meal, against, menu, onOpen, onLog }: Props) {
   const helpings = useHelpings(meal);
   const isReadOnly = useIsReadOnlyMeal(meal.id);
-  const { fontScale } = useLayout();
+  const { fontScale, isStacked } = useLayout();
   const totals = totalOfHelpings(helpings);
-  const besideActions = {
-    marginRight: LOG_WIDTH * fontScale + (menu ? size.target - space.sm : 0),
-  };
+  const titleMargin = isStacked
+    ? { marginTop: size.target }
+    : {
+        marginRight:
+          LOG_WIDTH * fontScale + (menu ? size.target - space.sm : 0),
+      };
 
   return (
     <Card flush role="group" aria-label={meal.name} style={styles.card}>
       <Touchable onPress={onOpen} style={styles.body}>
-        <Column gap="none" style={besideActions}>
+        <Column gap="none" style={titleMargin}>
           <Text variant="strong">{meal.name}</Text>
           <Text variant="small" tone="quiet" numberOfLines={1}>
             {helpings.map(({ food }) => food.name.split(',')[0]).join(', ')}

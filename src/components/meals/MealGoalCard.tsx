@@ -39,7 +39,7 @@ export function MealGoalCard({ mealId, fit, onCook }: Props) {
     <Card tinted role="region" aria-label="Meal totals" style={styles.card}>
       <Column gap="none">
         <Row gap="md" spread wraps>
-          <Row wraps>
+          <Row wraps style={styles.title}>
             <Heading>{isSet ? 'Meal goal' : 'Totals'}</Heading>
             <Text variant="small" tone="quiet">
               {caloriesOf(tally.actual)} kcal
@@ -102,4 +102,5 @@ export function MealGoalCard({ mealId, fit, onCook }: Props) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs },
+  title: { paddingVertical: space.sm, maxWidth: '100%' },
 });

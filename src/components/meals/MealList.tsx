@@ -4,7 +4,7 @@ import { NEW_MEAL } from '@domain/meals/draft';
 import type { SavedMeal } from '@domain/records';
 import { Blank } from '@/components/feedback/Blank';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { scrolling } from '@/components/layout/Body';
+import { SCROLL_PROPS } from '@/components/layout/Body';
 import { useMealList } from '@/hooks/useMeals';
 import { useAppNavigation } from '@/navigation/routes';
 import { space } from '@/theme';
@@ -37,7 +37,7 @@ export function MealList({ query, inTwoColumns, footer, renderMeal }: Props) {
   const columns = inTwoColumns ? 2 : 1;
   return (
     <FlatList
-      {...scrolling}
+      {...SCROLL_PROPS}
       key={columns}
       data={shown}
       numColumns={columns}

@@ -9,57 +9,56 @@ import { Row } from '@/components/layout/Stacks';
 import { space } from '@/theme';
 
 export interface SheetProps extends FrameProps, BodyProps {
-  /** Drawn in place of the title. */
+  /** Rendered instead of `title`. */
   heading?: ReactNode;
-  /** A word in place of the closing cross. */
+  /** A text button instead of the close icon. */
   closeLabel?: string;
 }
 
 export function SheetPanel({
-  title,
-  onClose,
-  tall,
-  width,
-  isInModal,
   heading,
   closeLabel,
-  ...body
+  children,
+  pinned,
+  footer,
+  isList,
+  notice,
+  ...frameProps
 }: SheetProps & { notice?: ReactNode }) {
-  return (
-    <Frame
-      onPhone="sheet"
-      title={title}
-      onClose={onClose}
-      tall={tall}
-      width={width}
-      isInModal={isInModal}>
-      <Row gap="md" spread style={styles.head}>
-        <View style={styles.title}>
-          {heading ?? (
-            <Heading level={1} numberOfLines={3}>
-              {title}
-            </Heading>
-          )}
-        </View>
-        {closeLabel ? (
-          <ActionButton kind="link" label={closeLabel} onPress={onClose} />
-        ) : (
-          <IconButton
-            icon="x"
-            label="Close"
-            tone="quiet"
-            onPress={onClose}
-            style={styles.cross}
-          />
+  const { title, onClose } = frameProps;
+  const header = (
+    <Row gap="md" spread style={styles.header}>
+      <View style={styles.title}>
+        {heading ?? (
+          <Heading level={1} numberOfLines={3}>
+            {title}
+          </Heading>
         )}
-      </Row>
-      <Body {...body} />
+      </View>
+      {closeLabel ? (
+        <ActionButton kind="link" label={closeLabel} onPress={onClose} />
+      ) : (
+        <IconButton
+          icon="x"
+          label="Close"
+          tone="quiet"
+          onPress={onClose}
+          style={styles.closeButton}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <Frame {...frameProps} phonePresentation="sheet" header={header}>
+      <Body pinned={pinned} footer={footer} isList={isList} notice={notice}>
+        {children}
+      </Body>
     </Frame>
   );
 }
 
 const styles = StyleSheet.create({
-  head: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  header: { paddingHorizontal: space.md, paddingVertical: space.xs },
   title: { flexShrink: 1 },
-  cross: { marginRight: -space.sm },
+  closeButton: { marginRight: -space.sm },
 });

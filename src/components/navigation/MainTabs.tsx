@@ -22,27 +22,31 @@ export function MainTabs({
   navigation,
   insets,
 }: BottomTabBarProps) {
-  const { isWide, isRoomy } = useLayout();
-  const clear = isWide
+  const { isWide, isDesktop } = useLayout();
+  const safeAreaSpacing = isWide
     ? {
         marginTop: insets.top,
         marginBottom: insets.bottom,
         marginLeft: insets.left,
       }
-    : { paddingBottom: insets.bottom };
+    : {
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      };
 
   return (
     <View
       role="navigation"
       style={[
         isWide ? styles.rail : styles.bar,
-        isRoomy && styles.fullRail,
-        clear,
+        isDesktop && styles.fullRail,
+        safeAreaSpacing,
       ]}>
       {isWide && (
-        <Row gap="ms" style={[styles.brand, !isRoomy && styles.centred]}>
+        <Row gap="ms" style={[styles.brand, !isDesktop && styles.centred]}>
           <BrandMark size={32} color={colors.brand} />
-          {isRoomy && <Text variant="title">Gramsmith</Text>}
+          {isDesktop && <Text variant="title">Gramsmith</Text>}
         </Row>
       )}
       <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
@@ -61,7 +65,7 @@ export function MainTabs({
               style={[
                 styles.tab,
                 isWide ? styles.railTab : styles.barTab,
-                isRoomy ? styles.fullRailTab : styles.centred,
+                isDesktop ? styles.fullRailTab : styles.centred,
                 isWide && isCurrent && styles.current,
               ]}>
               <Icon
@@ -70,7 +74,7 @@ export function MainTabs({
                 tone={tone}
               />
               <Text
-                variant={isRoomy ? 'strong' : 'caption'}
+                variant={isDesktop ? 'strong' : 'caption'}
                 tone={tone}
                 maxFontSizeMultiplier={1.3}>
                 {descriptors[route.key]?.options.title}
@@ -79,7 +83,7 @@ export function MainTabs({
           );
         })}
       </View>
-      {isRoomy && <SyncLine />}
+      {isDesktop && <SyncLine />}
     </View>
   );
 }

@@ -21,7 +21,8 @@ export function TitleBar({ title, start, end, large }: Props) {
         variant={large ? 'headline' : 'title'}
         centred={!large}
         fills
-        numberOfLines={2}>
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}>
         {title}
       </Heading>
       <View style={styles.side}>{end}</View>
@@ -30,7 +31,7 @@ export function TitleBar({ title, start, end, large }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 56, paddingHorizontal: space.xs },
+  bar: { minHeight: size.titleBar, paddingHorizontal: space.xs },
   large: {
     minHeight: 64,
     paddingHorizontal: space.md,

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDay, weekOf, type Day } from '@domain/days';
 import { Touchable } from '@/components/forms/Touchable';
 import { Row } from '@/components/layout/Stacks';
@@ -13,13 +13,14 @@ export interface DayStripProps {
   onPress(day: Day): void;
 }
 
-/** The days of the week that `week` is in. */
+/** The week that contains the day `week`. With `month` (YYYY-MM), days of other months are blank. */
 export function DayStrip({
   week,
+  month = '',
   chosen,
   multiple,
   onPress,
-}: DayStripProps & { week: Day }) {
+}: DayStripProps & { week: Day; month?: string }) {
   const today = useToday();
   return (
     <Row
@@ -27,6 +28,8 @@ export function DayStrip({
       aria-label={multiple ? 'Days' : 'Day'}
       gap="xs">
       {weekOf(week).map((day, weekday) => {
+        if (!day.startsWith(month))
+          return <View key={weekday} style={styles.blank} />;
         const isChosen = chosen.includes(day);
         const tone = isChosen ? 'onAction' : day === today ? 'action' : 'text';
         return (
@@ -61,4 +64,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   chosen: { backgroundColor: colors.action },
+  blank: { flex: 1, minHeight: size.control },
 });

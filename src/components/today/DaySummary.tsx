@@ -7,7 +7,7 @@ import { MacroBars } from '@/components/macros/MacroBars';
 import { useLayout } from '@/hooks/useLayout';
 
 export function DaySummary({ tally }: { tally: Tally }) {
-  const { isWide, isCramped, fontScale } = useLayout();
+  const { isWide, isStacked, fontScale } = useLayout();
   const ring = (
     <CalorieRing
       actual={caloriesOf(tally.actual)}
@@ -18,7 +18,7 @@ export function DaySummary({ tally }: { tally: Tally }) {
   const bars = <MacroBars tally={tally} full />;
   return (
     <Card tinted role="region" aria-label="Day totals">
-      {isWide || isCramped ? (
+      {isWide || isStacked ? (
         <Column gap="md">
           {ring}
           {bars}

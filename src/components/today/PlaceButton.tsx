@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { slotIn, type Destination } from '@domain/dayLog';
 import { dayName } from '@domain/days';
-import { shorten } from '@domain/text';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ChoiceRow } from '@/components/forms/ChoiceRow';
 import { fieldBox } from '@/components/forms/FieldShell';
 import { Touchable } from '@/components/forms/Touchable';
 import { Icon } from '@/components/layout/Icon';
-import { Column } from '@/components/layout/Stacks';
+import { Column, Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
 import { Sheet } from '@/components/modals/Sheet';
 import { useDayLog, useToday } from '@/hooks/useDayLog';
@@ -37,11 +36,10 @@ export function PlaceButton({
         accessibilityHint="Changes the day and meal"
         onPress={() => setOpen(true)}
         style={[fieldBox, styles.button]}>
-        <Text
-          fills
-          numberOfLines={
-            2
-          }>{`${shorten(chosen.name, 14)} · ${dayName(place.day, today)}`}</Text>
+        <Row gap="xs" fills wraps>
+          <Text numberOfLines={1}>{chosen.name} ·</Text>
+          <Text>{dayName(place.day, today)}</Text>
+        </Row>
         <Icon name="chevron-down" size={18} />
       </Touchable>
       {isOpen && (
@@ -50,7 +48,7 @@ export function PlaceButton({
           onClose={close}
           footer={<ActionButton label="Done" onPress={close} />}>
           <WeekPicker
-            startsAt={place.day}
+            initialDay={place.day}
             chosen={[place.day]}
             onPress={day => onChange({ ...place, day })}
           />

@@ -1,33 +1,22 @@
 import { useState } from 'react';
-import { formatDay, shiftDay, type Day } from '@domain/days';
-import { IconButton } from '@/components/forms/IconButton';
-import { Column, Row } from '@/components/layout/Stacks';
-import { Text } from '@/components/layout/Text';
+import { shiftDay, type Day } from '@domain/days';
+import { Column } from '@/components/layout/Stacks';
 import { DayStrip, type DayStripProps } from './DayStrip';
+import { PeriodHeader } from './PeriodHeader';
 
 export function WeekPicker({
-  startsAt,
-  ...strip
-}: DayStripProps & { startsAt: Day }) {
-  const [week, setWeek] = useState(startsAt);
+  initialDay,
+  ...stripProps
+}: DayStripProps & { initialDay: Day }) {
+  const [dayInWeek, setDayInWeek] = useState(initialDay);
   return (
     <Column gap="none">
-      <Row gap="none">
-        <Text variant="label" fills>
-          {formatDay(week, 'MMMM yyyy')}
-        </Text>
-        <IconButton
-          icon="chevron-left"
-          label="Previous week"
-          onPress={() => setWeek(day => shiftDay(day, -7))}
-        />
-        <IconButton
-          icon="chevron-right"
-          label="Next week"
-          onPress={() => setWeek(day => shiftDay(day, 7))}
-        />
-      </Row>
-      <DayStrip week={week} {...strip} />
+      <PeriodHeader
+        day={dayInWeek}
+        period="week"
+        onShift={offset => setDayInWeek(day => shiftDay(day, 7 * offset))}
+      />
+      <DayStrip week={dayInWeek} {...stripProps} />
     </Column>
   );
 }

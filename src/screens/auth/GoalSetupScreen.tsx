@@ -7,9 +7,11 @@ import { Heading } from '@/components/layout/Heading';
 import { Column } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
 import { useDailyGoalForm } from '@/hooks/useDailyGoal';
+import { useProfile } from '@/hooks/useProfile';
 
 export function GoalSetupScreen() {
   const { form, submit } = useDailyGoalForm();
+  const { signOut } = useProfile();
   return (
     <BrandPage>
       <Column gap="xs">
@@ -25,6 +27,7 @@ export function GoalSetupScreen() {
         <NoticeBar />
         <ActionButton label="Save goal" onPress={submit} />
       </Column>
+      <ActionButton kind="link" label="Use another account" onPress={signOut} />
     </BrandPage>
   );
 }

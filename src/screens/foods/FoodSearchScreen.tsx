@@ -21,6 +21,7 @@ import { SlotSelect } from '@/components/today/SlotSelect';
 import { useAddTarget } from '@/hooks/useAddTarget';
 import { useFoods } from '@/hooks/useFoods';
 import { DATABASE_UNREACHABLE, useFoodSearch } from '@/hooks/useFoodSearch';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { addParams, placeParams, type ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
 
@@ -31,6 +32,7 @@ export function FoodSearchScreen({
   const params = addParams(route.params);
   const { place, budget, add } = useAddTarget(params);
   const { cache, openingForm } = useFoods();
+  const isKeyboardVisible = useKeyboardVisible();
   const [query, setQuery] = useState('');
   const [addedCount, setAddedCount] = useState(0);
   const { words, quantity } = splitSearch(query);
@@ -54,6 +56,20 @@ export function FoodSearchScreen({
     const [added] = await Promise.all([add(helping), cache(food)]);
     return added;
   }
+
+  const createFoodButton = (
+    <ActionButton
+      kind="outline"
+      icon="plus"
+      label="Create food"
+      onPress={() =>
+        navigation.navigate('FoodEditor', {
+          ...params,
+          name: words || undefined,
+        })
+      }
+    />
+  );
 
   return (
     <SheetScreen
@@ -95,19 +111,8 @@ export function FoodSearchScreen({
           </Row>
         </>
       }
-      footer={
-        <ActionButton
-          kind="outline"
-          icon="plus"
-          label="Create food"
-          onPress={() =>
-            navigation.navigate('FoodEditor', {
-              ...params,
-              name: words || undefined,
-            })
-          }
-        />
-      }>
+      // With the keyboard open, the results need the footer's height.
+      footer={!isKeyboardVisible && createFoodButton}>
       {!online && (
         <Banner
           icon="cloud-off"
@@ -155,6 +160,7 @@ export function FoodSearchScreen({
           message="Try other words, or create this food yourself."
         />
       )}
+      {isKeyboardVisible && createFoodButton}
     </SheetScreen>
   );
 }

@@ -51,7 +51,7 @@ function LogOptions({ meal, start, onLogged }: Props) {
       }>
       <WeekPicker
         multiple
-        startsAt={start.log.day}
+        initialDay={start.log.day}
         chosen={days}
         onPress={options.toggleDay}
       />

@@ -1,3 +1,4 @@
+import { hasGoal } from '@domain/macros';
 import { NEW_MEAL } from '@domain/meals/draft';
 import { Blank } from '@/components/feedback/Blank';
 import { Problem } from '@/components/feedback/Problem';
@@ -7,10 +8,12 @@ import { TextField } from '@/components/forms/TextField';
 import { Columns } from '@/components/layout/Columns';
 import { Screen } from '@/components/layout/Screen';
 import { TwoPanes } from '@/components/layout/TwoPanes';
+import { LeftLine } from '@/components/macros/LeftLine';
 import { BuilderItems } from '@/components/meals/BuilderItems';
 import { MealGoalCard } from '@/components/meals/MealGoalCard';
 import { ReadOnlyHint } from '@/components/profile/CapNotes';
 import { useDraftFit } from '@/hooks/useDraftFit';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useMealBuilder } from '@/hooks/useMealBuilder';
 import { useIsReadOnlyMeal } from '@/hooks/useMeals';
@@ -22,6 +25,7 @@ export function MealBuilderScreen({
 }: ScreenProps<'MealBuilder'>) {
   const { mealId } = route.params;
   const { isWide } = useLayout();
+  const isKeyboardVisible = useKeyboardVisible();
   const builder = useMealBuilder(mealId);
   const fit = useDraftFit(mealId);
   const isReadOnly = useIsReadOnlyMeal(mealId);
@@ -79,6 +83,10 @@ export function MealBuilderScreen({
       }
       footer={
         <>
+          {/* On a phone the goal card scrolls out of view while a food is edited. */}
+          {isKeyboardVisible && hasGoal(builder.draft.goal) && (
+            <LeftLine label="Left in the meal" tally={builder.tally} />
+          )}
           <Problem message={builder.problem} />
           <Columns>
             <ActionButton

@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { caloriesOf, MACROS } from '@domain/macros';
 import { DEFAULT_UNITS } from '@domain/records';
+import { briefly } from '@domain/text';
 import { unitName } from '@domain/units';
 import { Segments } from '@/components/forms/Segments';
 import { Card } from '@/components/layout/Card';
@@ -103,7 +104,7 @@ export function ProfileHomeScreen() {
               title="Daily meals"
               subtitle={
                 slots.length > 0
-                  ? `${slots.length} a day, each with its own goals`
+                  ? briefly(slots.map(slot => slot.name).join(', '))
                   : 'Share your day out between meals'
               }
               onPress={() => navigation.navigate('DailyMeals')}

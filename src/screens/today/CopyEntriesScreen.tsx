@@ -60,7 +60,7 @@ export function CopyEntriesScreen({
       <TotalsCard rows={entries} />
       <WeekPicker
         multiple
-        startsAt={from.day < today ? today : shiftDay(from.day, 1)}
+        initialDay={from.day < today ? today : shiftDay(from.day, 1)}
         chosen={days}
         onPress={day => setDays(xor(days, [day]))}
       />

@@ -24,26 +24,27 @@ import { space } from '@/theme';
 
 export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
   const navigation = useAppNavigation();
-  const { isWide, isRoomy } = useLayout();
+  const { isWide, isDesktop } = useLayout();
   const { now } = useServices();
   const today = useToday();
   const { day } = usePlace(route.params);
   const log = useDayLog(day);
 
   // Taps can come faster than the screen redraws, and each must count.
-  const heading = useRef(day);
-  heading.current = day;
-  function show(next: Day) {
-    heading.current = next;
+  const latestDay = useRef(day);
+  latestDay.current = day;
+  function showDay(next: Day) {
+    latestDay.current = next;
     navigation.setParams({ day: next === today ? undefined : next });
   }
 
-  const likelyPlace = () =>
+  const getDefaultDestination = () =>
     placeParams({ day, slotId: log && likelySlotId(log, now()) });
   const switcher = (
     <DaySwitcher
       day={day}
-      onShift={days => show(shiftDay(heading.current, days))}
+      onSelect={showDay}
+      onShift={days => showDay(shiftDay(latestDay.current, days))}
     />
   );
   const actions = (
@@ -51,19 +52,23 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
       <ActionButton
         icon="plus"
         label="Add food"
-        onPress={() => navigation.navigate('FoodSearch', likelyPlace())}
+        onPress={() =>
+          navigation.navigate('FoodSearch', getDefaultDestination())
+        }
       />
       <ActionButton
         kind="outline"
         label="Add saved meal"
-        onPress={() => navigation.navigate('AddSavedMeal', likelyPlace())}
+        onPress={() =>
+          navigation.navigate('AddSavedMeal', getDefaultDestination())
+        }
       />
     </Columns>
   );
   const overview = (
     <>
-      <DayStrip week={day} chosen={[day]} onPress={show} />
-      {!isRoomy && <SyncLine onlyIfNotable />}
+      <DayStrip week={day} chosen={[day]} onPress={showDay} />
+      {!isDesktop && <SyncLine onlyIfNotable />}
       {log && <DaySummary tally={log} />}
     </>
   );
@@ -77,7 +82,7 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
       </TabPage>
     );
   }
-  const sideWidth = isRoomy ? 380 : 310;
+  const sideWidth = isDesktop ? 380 : 310;
   return (
     <TabPage
       isList

@@ -116,6 +116,16 @@ export function createAppDriver(page: Page, server: TestServer) {
           .map(element => element.textContent),
       ),
 
+    /** Resolves after the device store transactions that hold or await their Web Lock now. */
+    waitForDeviceWrites: () =>
+      page.evaluate(async () => {
+        const { held = [] } = await navigator.locks.query();
+        for (const { name } of held) {
+          if (name?.startsWith('gramsmith-'))
+            await navigator.locks.request(name, () => {});
+        }
+      }),
+
     async signIn(email: string) {
       await page.goto('/');
       await submitSignInForm(email);
