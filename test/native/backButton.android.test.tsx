@@ -7,6 +7,7 @@ import {
   pressButton,
   pressElement,
   renderSignedInApp,
+  renderSignedOutApp,
 } from './support/renderApp';
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp');
@@ -54,6 +55,17 @@ test('Back closes a menu', async () => {
   await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
 
   expect(screen.queryByText('Edit name and goal')).not.toBeOnTheScreen();
+});
+
+test('Back on the code step returns to the e-mail step', async () => {
+  renderSignedOutApp();
+  await fillField('E-mail', 'someone@example.com');
+  await pressButton('Send me a code');
+  await findHeading('Check your e-mail');
+
+  await pressBack();
+
+  expect(await findHeading('Sign in')).toBeOnTheScreen();
 });
 
 test('Back on Today exits the app', async () => {
