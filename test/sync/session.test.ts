@@ -39,10 +39,24 @@ describe('expired access token', () => {
     expect(phone.network.countRequests('/auth/refresh')).toBe(1);
   });
 
-  test('an export refreshes it and returns the file', async () => {
-    expect(await phone.account.backend.exportAccount('csv')).toMatch(
-      /^\ufeffDate,Meal,/,
+  test('a 401 after the refresh returns the user to Sign in', async () => {
+    phone.network.interceptors.set('/foods/sources', () =>
+      server.fetch('/foods/sources'),
     );
+    await expect(phone.account.backend.foodSources()).rejects.toThrow();
+    await phone.waitForSessionState({ status: 'signedOut', left: 'expired' });
+    expect(phone.network.countRequests('/auth/refresh')).toBe(1);
+  });
+
+  test('a newer token that expired while the app was suspended is refreshed too', async () => {
+    const { backend } = phone.account;
+    phone.network.interceptOnce('/foods/sources', async forward => {
+      const unauthorized = await forward();
+      await backend.foodSources();
+      serverClockOffsetMs += 16 * MINUTE_MS;
+      return unauthorized;
+    });
+    expect(await backend.foodSources()).toEqual([]);
   });
 
   test.each([
@@ -118,4 +132,10 @@ test('deleting the account erases it from every device', async () => {
     await device.waitForSessionState({ status: 'signedOut', left: 'deleted' });
     expect(await device.getStorage(account.user.id).getAllKeys()).toEqual([]);
   }
+});
+
+test('a CSV export keeps its byte order mark', async () => {
+  expect(await phone.account.backend.exportAccount('csv')).toMatch(
+    /^\ufeffDate,Meal,/,
+  );
 });

@@ -49,24 +49,35 @@ export function authorisedRequests(
     return reply.accessToken;
   }
 
-  const freshToken = (rejectedToken?: string) =>
+  const refreshOnce = (rejectedToken?: string) =>
     (refreshing ??= refreshAccessToken(rejectedToken).finally(
       () => (refreshing = null),
     ));
 
-  return async function send<T>(config: AxiosRequestConfig): Promise<T> {
-    const sendWith = (token: string) =>
-      request<T>(http, {
-        ...config,
-        headers: { Authorization: `Bearer ${token}` },
-      });
+  const sendWithToken = <T>(config: AxiosRequestConfig, token: string) =>
+    request<T>(http, {
+      ...config,
+      headers: { Authorization: `Bearer ${token}` },
+    });
+
+  async function sendWithRefresh<T>(config: AxiosRequestConfig): Promise<T> {
+    const token = (await ownTokens())?.accessToken;
+    if (!token) return sendWithToken(config, await refreshOnce());
     try {
-      const token = (await ownTokens())?.accessToken ?? (await freshToken());
-      return await sendWith(token).catch(async (error: unknown) => {
-        if (!isUnauthorised(error) || error.code === ACCOUNT_DELETED)
-          throw error;
-        return sendWith(await freshToken(token));
-      });
+      return await sendWithToken(config, token);
+    } catch (error) {
+      if (!isUnauthorised(error) || error.code === ACCOUNT_DELETED) throw error;
+      // Another request's newer token may also have expired, if the app was suspended.
+      const isSuperseded = (await ownTokens())?.accessToken !== token;
+      return isSuperseded
+        ? sendWithRefresh(config)
+        : sendWithToken(config, await refreshOnce(token));
+    }
+  }
+
+  return async function sendRequest<T>(config: AxiosRequestConfig): Promise<T> {
+    try {
+      return await sendWithRefresh(config);
     } catch (error) {
       if (isUnauthorised(error))
         onEnded(error.code === ACCOUNT_DELETED ? 'deleted' : 'expired');

@@ -64,16 +64,20 @@ export function startSyncEngine(
     }
   }
 
-  /** One tab at a time syncs, and the one before may have done the work. */
-  const syncIf = (isNeeded: () => boolean) =>
+  /** One tab syncs at a time, and the previous lock holder may have made it unnecessary. */
+  const syncUnderLock = (isNeeded: () => boolean) =>
     tabs.lock(`sync-${userId}`, async () => {
       if (isNeeded()) await exchangeAll();
     });
 
   const sending = startRetryLoop({
-    step: () => syncIf(() => isDue || hasWrites()).then(() => false),
+    step: () => syncUnderLock(() => isDue || hasWrites()).then(() => false),
     longestDelay,
   });
+
+  /** A failure sets `isDue`, so the sending loop retries until the problem clears. */
+  const syncWithRetry = (isNeeded: () => boolean) =>
+    syncUnderLock(isNeeded).finally(sending.wake);
 
   // Browsers allow few connections to one host, so a single elected tab listens.
   let listening: RetryLoop | undefined;
@@ -86,7 +90,7 @@ export function startSyncEngine(
           cursor === null ||
           (await backend.waitForChanges(cursor, requests.signal))
         ) {
-          await syncIf(() => store.syncState().cursor === cursor);
+          await syncWithRetry(() => store.syncState().cursor === cursor);
         }
         return true;
       },
@@ -122,7 +126,7 @@ export function startSyncEngine(
     connection,
     resume,
     /** Resolves once everything is sent and read. A failure rejects, and is retried in the background. */
-    syncNow: () => syncIf(() => true).finally(sending.wake),
+    syncNow: () => syncWithRetry(() => true),
     stop() {
       stopped = true;
       for (const unsubscribe of subscriptions) unsubscribe();
