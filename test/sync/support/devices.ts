@@ -23,7 +23,10 @@ afterEach(() => {
   for (const stop of stopFunctions.splice(0)) stop();
 });
 
-async function launchApp(network: TestNetwork, services: Partial<AppServices>) {
+export async function launchApp(
+  network: TestNetwork,
+  services: Partial<AppServices>,
+) {
   const device = await launchDevice(network, {
     connectivity: network.connectivity,
     ...services,
