@@ -1,3 +1,4 @@
+import { hasRightCheckDigit } from '@domain/barcodes';
 import { byMacro } from '@domain/macros';
 import type { Session } from '../../server/db/database';
 import { writeFoods } from '../../server/foods/import/writeFoods';
@@ -41,6 +42,13 @@ export const SAMPLE_PRODUCTS = [
     measures: [],
   },
 ];
+
+/** A distinct valid EAN-13 for each `index`, in the range that GS1 keeps for in-store use. */
+export function generateBarcode(index: number): string {
+  let code = (210_000_000_000 + index) * 10;
+  while (!hasRightCheckDigit(String(code))) code++;
+  return String(code);
+}
 
 export async function loadSampleProducts(session: Session): Promise<void> {
   const foods = SAMPLE_PRODUCTS.map(product => ({

@@ -4,7 +4,6 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { stringify, type Options } from 'csv-stringify/sync';
 import writeWorkbook from 'write-excel-file/universal';
-import { hasRightCheckDigit } from '@domain/barcodes';
 import { checkChange } from '@domain/schemas/changes';
 import { createScratchDatabase } from '../../dev/server/localDatabase';
 import { openDatabase, withSession } from '../../server/db/database';
@@ -47,12 +46,6 @@ export const formatProducts = (rows: Rows) =>
 export async function formatWorkbook(...sheets: Rows[]) {
   const blob = await writeWorkbook(sheets.map(data => ({ data }))).toBlob();
   return Buffer.from(await blob.arrayBuffer());
-}
-
-/** A distinct valid EAN-13 for each `index`. */
-export function generateBarcode(index: number): string {
-  const body = String(200_000_000_000 + index);
-  return [...'0123456789'].map(digit => body + digit).find(hasRightCheckDigit)!;
 }
 
 /** Why the server would reject a log entry of `row`, or undefined when it would not. */

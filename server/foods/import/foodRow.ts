@@ -39,6 +39,7 @@ const DECIMAL = /^[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const TRACE = /^(?:tr|traces?|<[\d.,]+)$/i;
 /** Brackets mark an estimate, and a dagger or an asterisk marks a footnote. */
 const ANNOTATION = /[()[\]†*\s]/g;
+const CLEAN_ASCII = /^[!-~]+(?: [!-~]+)*$/;
 const UNPRINTABLE = /[\p{Control}\p{Surrogate}]/gu;
 /** The most that a table publishes. Further digits are floating-point noise. */
 const MACRO_DECIMALS = 4;
@@ -54,7 +55,9 @@ function parseGrams(cell = ''): number | null {
 
 function cleanText(text: string | undefined, maxLength: number): string | null {
   if (!text) return null;
-  const cleaned = tidyText(text.replace(UNPRINTABLE, ' ')).normalize();
+  const cleaned = CLEAN_ASCII.test(text)
+    ? text
+    : tidyText(text.replace(UNPRINTABLE, ' ')).normalize();
   return cleaned.length > maxLength
     ? shorten(cleaned, maxLength)
     : cleaned || null;
@@ -92,6 +95,7 @@ export function buildFoodRow(
   const brand = cleanText(food.brand, LIMITS.brand);
   const aliases = cleanText(food.aliases, MAX_ALIASES_LENGTH);
   const { terms, nameCost } = buildSearchDocument({ name, brand, aliases });
+  if (!terms) return 'missing name';
   return {
     externalId: `${sourceName}:${food.id}`,
     name,

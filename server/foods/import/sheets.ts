@@ -23,7 +23,7 @@ export interface Sheet {
 
 const DELIMITERS = ['^', '\t', ';', '|', ','];
 const PREVIEW_ROW_COUNT = 50;
-const PREVIEW_LENGTH = 64 * 1024;
+const CHUNK_SIZE = 64 * 1024;
 const SIGNATURES = { gzip: '1f8b', zip: '504b' };
 const QUOTED_CELL = /^"((?:[^"]|"")*)"$/;
 
@@ -39,7 +39,9 @@ function createReadError(path: string, error: unknown): SetupError {
 async function* readText(path: string, isGzip: boolean, encoding = 'utf-8') {
   const file = createReadStream(path);
   // A pipeline error destroys the last stream, so the loop below throws it.
-  const bytes = isGzip ? pipeline(file, createGunzip(), () => {}) : file;
+  const bytes = isGzip
+    ? pipeline(file, createGunzip({ chunkSize: CHUNK_SIZE }), () => {})
+    : file;
   const decoder = new TextDecoder(encoding, { fatal: true });
   // CRLF becomes an empty row, which is ignored, so line ends can be mixed.
   for await (const chunk of bytes)
@@ -91,7 +93,7 @@ async function openTextFile(
   let preview = '';
   for await (const text of readText(path, isGzip, encoding)) {
     preview += text;
-    if (preview.length >= PREVIEW_LENGTH) break;
+    if (preview.length >= CHUNK_SIZE) break;
   }
   return DELIMITERS.map(delimiter => ({
     fileName: basename(path),

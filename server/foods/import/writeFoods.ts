@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
-import { sql } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
 import type { Session } from '../../db/database';
+import { createBatchWriter } from './batchWriter';
 import {
   buildFoodRow,
   type FoodRow,
@@ -25,60 +26,7 @@ export interface WriteOptions {
 }
 
 const DEFAULT_BATCH_SIZE = 5_000;
-const UPDATED_COLUMNS = [
-  'name',
-  'brand',
-  'gtin',
-  'protein',
-  'carb',
-  'fat',
-  'measures',
-  'aliases',
-  'terms',
-  'base_cost',
-];
-
-const listColumns = (prefix = '') =>
-  sql.raw(UPDATED_COLUMNS.map(column => prefix + column).join(', '));
-
-/**
- * Upserts a batch and its terms in one atomic statement. `imported_ids` holds
- * the ids of earlier batches, so the process's memory does not grow with the file.
- */
-async function upsertBatch(session: Session, batch: FoodRow[]) {
-  const { rows } = await session.execute<
-    Record<'distinct' | 'added' | 'changed', number>
-  >(sql`
-    with batch as (
-      select * from json_to_recordset(${JSON.stringify(batch)}) as food(
-        "externalId" text, name text, brand text, gtin text,
-        protein numeric, carb numeric, fat numeric, measures jsonb,
-        aliases text, terms tsvector, "baseCost" real)
-    ), new_ids as (
-      insert into imported_ids select "externalId" from batch
-      on conflict do nothing returning id
-    ), written as (
-      insert into catalogue_foods as food (external_id, ${listColumns()})
-      select * from batch where "externalId" in (select id from new_ids)
-      on conflict (external_id) do update
-      set (${listColumns()}, updated_at) = (${listColumns('excluded.')}, now())
-      where (${listColumns('food.')}) is distinct from (${listColumns('excluded.')})
-      -- xmax is 0 in an inserted row and nonzero in an updated one.
-      returning terms, xmax = 0 as is_added
-    ), new_terms as (
-      insert into catalogue_terms
-      select term from (
-        select distinct unnest(tsvector_to_array(terms)) collate "C" as term from written
-      ) as batch_terms
-      where term ~ '^[a-z]{3,}$' order by term
-      on conflict do nothing
-    )
-    select (select count(*) from new_ids)::int as distinct,
-      count(*) filter (where is_added)::int as added,
-      count(*) filter (where not is_added)::int as changed
-    from written`);
-  return rows[0] ?? { distinct: 0, added: 0, changed: 0 };
-}
+const ROWS_PER_EVENT_LOOP_TURN = 50;
 
 /** Adds or updates foods. Of several valid foods with one id, the first is kept. */
 export async function writeFoods(
@@ -102,7 +50,9 @@ export async function writeFoods(
     const batch = new Map<string, FoodRow>();
     for await (const foods of chunks) {
       signal?.throwIfAborted();
-      for (const food of foods) {
+      for (const [index, food] of foods.entries()) {
+        // Lets the event loop advance the statements of the previous batch.
+        if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
         const row = buildFoodRow(sourceName, food);
         if (typeof row === 'string') countSkipped(row);
         else if (batch.has(row.externalId)) countSkipped('duplicate id');
@@ -115,20 +65,18 @@ export async function writeFoods(
     if (batch.size > 0) yield [...batch.values()];
   }
 
-  await session.execute(`
-    drop table if exists pg_temp.imported_ids;
-    create temporary table imported_ids (id text collate "C" primary key)`);
+  const writeBatch = await createBatchWriter(session);
   // The stream builds the next batch while PostgreSQL writes the current one.
   const batches: AsyncIterable<FoodRow[]> = Readable.from(buildBatches(), {
     highWaterMark: 1,
   });
   for await (const batch of batches) {
     signal?.throwIfAborted();
-    const { distinct, added, changed } = await upsertBatch(session, batch);
+    const { added, changed, unchanged } = await writeBatch(batch);
     summary.added += added;
     summary.changed += changed;
-    summary.unchanged += distinct - added - changed;
-    countSkipped('duplicate id', batch.length - distinct);
+    summary.unchanged += unchanged;
+    countSkipped('duplicate id', batch.length - added - changed - unchanged);
     onProgress?.(summary);
   }
 

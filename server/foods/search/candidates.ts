@@ -6,7 +6,8 @@ import {
   catalogueFoods as foods,
 } from '../../db/schema/catalogue';
 import type { QueryVariant, QueryWord } from './query';
-import { generateEdits, isUnspacedScript, stemWord } from './terms';
+import { generateEdits } from './spelling';
+import { isUnspacedScript, stemWord } from './terms';
 
 const GENERIC_CANDIDATE_COUNT = 120;
 const PRODUCT_CANDIDATE_COUNT = 60;
@@ -117,14 +118,11 @@ export function createCandidateFinder(db: Database) {
     /** Catalogue terms one edit from `word`, or that start with a long edit of it. */
     async findCorrections(word: QueryWord): Promise<string[]> {
       if (!word.prefix || !CORRECTABLE_WORD.test(word.prefix)) return [];
-      const edits = new Set([
-        ...generateEdits(word.prefix).map(stemWord),
-        ...generateEdits(word.term),
-      ]);
+      const edits = generateEdits(word.prefix).map(stemWord);
       const { term } = catalogueTerms;
       const { rows } = await db.execute<{ term: string }>(sql`
         select distinct successor.term
-        from unnest(${sql.param([...edits])}::text[]) as edit,
+        from unnest(${sql.param(edits)}::text[]) as edit,
           lateral (
             select ${term} from ${catalogueTerms}
             where ${term} >= edit order by ${term} limit 1

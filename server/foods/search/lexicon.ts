@@ -20,7 +20,7 @@ export const PLAIN_TERMS = createTermSet(`
   unsweetened unflavored unprepared enriched unenriched unfortified fluid table
   mature ripe drained solids flesh only broilers fryers boneless skinless
   separable lean trimmed retail ready to serve includes added vitamin d salt
-  milkfat 生 平均值
+  calcium sulfate propionate milkfat 生 平均值
 `);
 
 /** Basic cooking, which leaves a food plain. */
@@ -39,15 +39,21 @@ export const VARIETY_TERMS = createTermSet(`
 /** Words that mark a substitute, a preserved form or a rarely eaten part. */
 export const SPECIALTY_TERMS = createTermSet(`
   imitation substitute meatless vegetarian dietetic diet sodium calorie gluten
-  babyfood infant human game
+  babyfood infant human game alcoholic candies
   dehydrated dried powder powdered concentrate condensed evaporated mix
   candied pickled breaded batter sprouted dough
   leaves peel tops flowers bran giblets liver heart gizzard brain
   tongue feet tail neck back mechanically
 `);
 
+/** Rarely eaten parts whose words are plain one by one. */
+export const SPECIALTY_PHRASE = /separable fat|skin only|backfat|salt pork/i;
+
 /** Words that start a list of additions, as in "canned in oil". */
-export const PREPOSITIONS = createTermSet('with without w in no not from');
+export const PREPOSITIONS = createTermSet('with w in from');
+
+/** Words that start a list of what a food lacks, as in "without peel". */
+export const NEGATIONS = createTermSet('without no not');
 
 /** Words that a name need not contain to match. */
 export const STOP_TERMS = createTermSet('and or of with in a an');
@@ -65,11 +71,16 @@ export const OPTIONAL_TERMS = new Set([
 /** Regional and colloquial names. Each phrase of a group also searches for the others. */
 export const SYNONYM_GROUPS = [
   ['aubergine', 'eggplant'],
+  ['bbq', 'barbecue'],
   ['beetroot', 'beet'],
+  ['burger', 'hamburger'],
   ['capsicum', 'bell pepper', 'sweet pepper'],
   ['chilli', 'chili'],
+  ['coke', 'cola'],
   ['courgette', 'zucchini'],
   ['donut', 'doughnut'],
+  ['fries', 'french fried potato'],
+  ['full fat', 'whole milk'],
   ['hot dog', 'frankfurter'],
   ['ketchup', 'catsup'],
   ['mince', 'minced', 'ground'],
@@ -77,9 +88,18 @@ export const SYNONYM_GROUPS = [
   ['omelette', 'omelet'],
   ['prawn', 'shrimp'],
   ['rocket', 'arugula'],
+  ['semi skimmed', 'reduced fat'],
   ['skimmed', 'skim', 'nonfat', 'fat free'],
+  ['skinless', 'meat only'],
+  ['soya', 'soy'],
   ['swede', 'rutabaga'],
   ['tinned', 'canned'],
+  ['toast', 'toasted bread'],
   ['wholemeal', 'whole wheat'],
   ['yoghurt', 'yogurt'],
+  ['ご飯', 'ごはん', 'めし'],
+  ['卵', 'たまご', '鶏卵'],
+  ['牛肉', 'うし'],
+  ['豚', '豚肉', 'ぶた'],
+  ['鶏', '鶏肉', 'にわとり'],
 ].map(group => group.map(extractTerms));

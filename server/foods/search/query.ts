@@ -1,6 +1,6 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { OPTIONAL_TERMS, STOP_TERMS, SYNONYM_GROUPS } from './lexicon';
-import { normaliseText, splitWords, stemWord } from './terms';
+import { isUnspacedScript, normaliseText, splitWords, stemWord } from './terms';
 
 export interface QueryWord {
   term: string;
@@ -17,7 +17,9 @@ export interface QueryVariant {
 }
 
 const REWRITE_COST = 0.2;
-const OMITTED_WORD_COST = 2;
+const FALLBACK_COST = 2;
+const MAX_COMPOUND_LENGTH = 16;
+const MIN_COMPOUND_PART_LENGTH = 3;
 /** Longer queries are matched literally, which bounds the size of a tsquery. */
 export const MAX_EXPANDED_WORD_COUNT = 6;
 
@@ -54,7 +56,7 @@ function replaceSynonyms(words: QueryWord[], index: number): QueryWord[][] {
 /** "soy milk" also searches for "soymilk". */
 function joinCompound(words: QueryWord[], index: number): QueryWord[][] {
   const [first, second] = words.slice(index);
-  if (!first || !second) return [];
+  if (!first?.prefix || !second?.prefix) return [];
   const compound = stemWord(`${first.prefix}${second.prefix}`);
   return [words.toSpliced(index, 2, createExactWord(compound))];
 }
@@ -77,13 +79,39 @@ export function buildVariants(words: QueryWord[], cost = 0): QueryVariant[] {
 export function omitOptionalWords(words: QueryWord[]): QueryVariant[] {
   const required = words.filter(({ term }) => !OPTIONAL_TERMS.has(term));
   return required.length > 0 && required.length < words.length
-    ? buildVariants(required, OMITTED_WORD_COST)
+    ? buildVariants(required, FALLBACK_COST)
     : [];
 }
 
-/** Omitting an earlier word costs less, because the last one usually names the food. */
-export const omitEachWord = (words: QueryWord[]): QueryVariant[] =>
-  words.map((_, index) => ({
-    words: words.toSpliced(index, 1),
-    cost: OMITTED_WORD_COST * (index + 1),
-  }));
+/** "peanutbutter" as "peanut butter", and as every other pair of halves. */
+export function splitCompounds(words: QueryWord[]): QueryVariant[] {
+  return words.flatMap(({ term }, index) => {
+    const characters = [...term];
+    if (characters.length > MAX_COMPOUND_LENGTH) return [];
+    const minLength = isUnspacedScript(term) ? 1 : MIN_COMPOUND_PART_LENGTH;
+    return range(minLength, characters.length - minLength + 1).flatMap(
+      offset => {
+        const parts = [
+          characters.slice(0, offset),
+          characters.slice(offset),
+        ].map(part => createExactWord(stemWord(part.join(''))));
+        return buildVariants(
+          words.toSpliced(index, 1, ...parts),
+          FALLBACK_COST,
+        );
+      },
+    );
+  });
+}
+
+/**
+ * The query without each one of its words, and its last word alone. Omitting
+ * an earlier word costs less, because the last one usually names the food.
+ */
+export const omitAnyWords = (words: QueryWord[]): QueryVariant[] =>
+  [...words.map((_, index) => words.toSpliced(index, 1)), words.slice(-1)].map(
+    (remaining, index) => ({
+      words: remaining,
+      cost: FALLBACK_COST * (index + 1),
+    }),
+  );

@@ -3,11 +3,13 @@ import {
   getPhraseCost,
   getTermCost,
   parsePhrases,
+  SUBJECT_ROLES,
+  TERM_COSTS,
   type FoodNames,
   type Phrase,
   type PhraseRole,
 } from './document';
-import { MEAT_TERMS } from './lexicon';
+import { MEAT_TERMS, STOP_TERMS } from './lexicon';
 import type { QueryVariant, QueryWord } from './query';
 import { isUnspacedScript } from './terms';
 
@@ -15,7 +17,7 @@ export interface Candidate extends FoodNames {
   baseCost: number;
 }
 
-const MATCH_COSTS = { exact: 0, suffix: 1, partial: 3, correction: 3.5 };
+const MATCH_COSTS = { exact: 0, suffix: 1, partial: 4, correction: 4.5 };
 
 /** The cost of finding query words in a phrase of each role. */
 const ROLE_COSTS: Record<PhraseRole, number> = {
@@ -24,8 +26,9 @@ const ROLE_COSTS: Record<PhraseRole, number> = {
   brand: 0,
   qualifier: 0.2,
   note: 0.7,
-  alias: 1,
+  alias: 2,
   addition: 2.5,
+  exclusion: 4,
 };
 
 const UNMATCHED_SUBJECT_COST = 1.5;
@@ -36,7 +39,7 @@ const UNMATCHED_MODIFIER_COST = 1;
 const FAMILY_BONUS = 0.3;
 
 function getMatchCost(word: QueryWord, term: string): number {
-  if (term === word.term) return MATCH_COSTS.exact;
+  if (term === word.term && !STOP_TERMS.has(term)) return MATCH_COSTS.exact;
   if (term.includes(word.term) && isUnspacedScript(term))
     return term.endsWith(word.term) ? MATCH_COSTS.suffix : MATCH_COSTS.partial;
   if (word.prefix && term.startsWith(word.prefix)) return MATCH_COSTS.partial;
@@ -85,11 +88,7 @@ function getVariantCost(variant: QueryVariant, phrases: Phrase[]): number {
           ? UNMATCHED_HEAD_NOUN_COST
           : UNMATCHED_MODIFIER_COST),
     );
-    isSubjectMatched ||=
-      role === 'subject' ||
-      role === 'category' ||
-      role === 'alias' ||
-      role === 'brand';
+    isSubjectMatched ||= SUBJECT_ROLES.has(role);
   }
   return isSubjectMatched ? cost : cost + UNMATCHED_SUBJECT_COST;
 }
@@ -99,17 +98,17 @@ export interface Ranked<Food> {
   cost: number;
 }
 
-/** The leading phrases of a name: "rice" and "rice, white". */
-function listFamilies(phrases: Phrase[]): string[] {
-  const [subject, qualifier] = phrases.filter(
-    ({ role }) => role === 'subject' || role === 'qualifier',
-  );
-  const family = `${subject?.terms}`;
+/** The keys that a food shares with its other forms: "rice" and "rice, white". */
+function listFamilies(phrases: Phrase[]): [string, string] {
+  const family = phrases
+    .filter(({ role }) => role === 'category' || role === 'subject')
+    .flatMap(({ terms }) => terms)
+    .join(' ');
+  const qualifier = phrases.find(({ role }) => role === 'qualifier');
+  const isVariety = qualifier && getPhraseCost(qualifier) >= TERM_COSTS.variety;
   return [
     family,
-    qualifier && getPhraseCost(qualifier) > 0.25
-      ? `${family};${qualifier.terms}`
-      : family,
+    isVariety ? `${family}, ${qualifier.terms.join(' ')}` : family,
   ];
 }
 

@@ -8,6 +8,7 @@ const WORD = new RegExp(
   String.raw`[${UNSPACED}]{1,40}|(?:(?![${UNSPACED}])[\p{L}\p{M}\p{N}]){1,100}`,
   'gu',
 );
+const ASCII_WORD = /[a-z\d]{1,100}/g;
 const NON_ASCII = /[^ -~]/;
 
 /** Letters that Unicode does not decompose into a base letter and an accent. */
@@ -35,7 +36,8 @@ export function normaliseText(text: string): string {
 }
 
 export const splitWords = (normalisedText: string): string[] =>
-  normalisedText.match(WORD) ?? [];
+  normalisedText.match(NON_ASCII.test(normalisedText) ? WORD : ASCII_WORD) ??
+  [];
 
 export const isUnspacedScript = (word: string) => UNSPACED_START.test(word);
 
@@ -55,22 +57,3 @@ export function stemWord(word: string): string {
 
 export const extractTerms = (text: string) =>
   splitWords(normaliseText(text)).map(stemWord);
-
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
-
-/** Every string that is one deletion, transposition, substitution or insertion from `word`. */
-export function generateEdits(word: string): string[] {
-  const edits = new Set<string>();
-  for (let index = 0; index <= word.length; index++) {
-    const head = word.slice(0, index);
-    const tail = word.slice(index);
-    edits.add(head + tail.slice(1));
-    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
-    for (const letter of ALPHABET) {
-      edits.add(head + letter + tail.slice(1));
-      edits.add(head + letter + tail);
-    }
-  }
-  edits.delete(word);
-  return [...edits];
-}
