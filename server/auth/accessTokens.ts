@@ -3,6 +3,12 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { ServerServices } from '../services';
 
 const LIFETIME_MS = 15 * 60_000;
+const MAX_CACHED_TOKENS = 20_000;
+
+interface Claims {
+  sub: string;
+  exp: number;
+}
 
 export function createAccessTokens({
   authSecret,
@@ -15,6 +21,20 @@ export function createAccessTokens({
     false,
     ['sign', 'verify'],
   );
+  // A device sends one token many times, and each verification is a thread pool job.
+  const claimsByToken = new Map<string, Claims>();
+
+  async function verifyToken(token: string): Promise<Claims | null> {
+    const result = await jwtVerify<Claims>(token, await key, {
+      algorithms: ['HS256'],
+      currentDate: new Date(now()),
+    }).catch(() => null);
+    if (!result) return null;
+    if (claimsByToken.size >= MAX_CACHED_TOKENS) claimsByToken.clear();
+    claimsByToken.set(token, result.payload);
+    return result.payload;
+  }
+
   return {
     issue: async (userId: string) =>
       new SignJWT()
@@ -23,15 +43,11 @@ export function createAccessTokens({
         .setExpirationTime(new Date(now() + LIFETIME_MS))
         .sign(await key),
 
-    /** Null for a token that is false or has expired. */
-    userIdOf: async (token: string) =>
-      jwtVerify(token, await key, {
-        algorithms: ['HS256'],
-        currentDate: new Date(now()),
-      }).then(
-        ({ payload }) => payload.sub ?? null,
-        () => null,
-      ),
+    /** Null when `token` is invalid or has expired. */
+    async getUserId(token: string): Promise<string | null> {
+      const claims = claimsByToken.get(token) ?? (await verifyToken(token));
+      return claims && claims.exp * 1000 > now() ? claims.sub : null;
+    },
   };
 }
 

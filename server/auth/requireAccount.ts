@@ -42,7 +42,7 @@ export function requireAccount(
   return createMiddleware<SignedIn>(async (context, next) => {
     const [, token] =
       /^Bearer (.+)$/i.exec(context.req.header('Authorization') ?? '') ?? [];
-    const userId = token && (await accessTokens.userIdOf(token));
+    const userId = token && (await accessTokens.getUserId(token));
     if (!userId) throw notSignedIn();
     await limiter.consume(userId).catch(() => {
       context.header('Retry-After', '60');

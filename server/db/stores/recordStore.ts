@@ -16,8 +16,8 @@ import { users } from '../schema/accounts';
 import { versions } from '../schema/records';
 import { runTransaction } from '../transaction';
 import { listKeysAfter } from './exportOrder';
-import { recordTables } from './recordTables';
-import { amongIds, ofUser, upsertRows } from './rowStatements';
+import { recordTables, type VersionRow } from './recordTables';
+import { amongIds, ofUser } from './rowStatements';
 
 const EXPORT_PAGE_SIZE = 500;
 
@@ -33,19 +33,13 @@ const BEGIN_SNAPSHOT = `begin isolation level repeatable read; ${PLANNER_SETTING
 /** Statements are prepared per connection, because a transaction stays on one. */
 function prepareConnection(client: pg.PoolClient) {
   const db = drizzleOn(client);
-  const isUser = eq(users.id, sql.placeholder('userId'));
-  const upsertedVersions = db
-    .$with('upserted_versions')
-    .as(
-      upsertRows(db, versions, [versions.userId, versions.id, versions.type]),
-    );
   return {
     db,
     tables: recordTables(db),
     lockAccount: db
       .select({ counter: users.counter })
       .from(users)
-      .where(isUser)
+      .where(eq(users.id, sql.placeholder('userId')))
       .for('no key update')
       .prepare('lock_account'),
     getVersions: db
@@ -62,23 +56,16 @@ function prepareConnection(client: pg.PoolClient) {
       .orderBy(versions.seq)
       .limit(sql.placeholder('limit'))
       .prepare('list_versions'),
-    putVersions: db
-      .with(upsertedVersions)
-      .update(users)
-      .set({ counter: sql`${sql.placeholder('counter')}` })
-      .where(isUser)
-      .prepare('put_versions'),
   };
 }
 
 type Connection = ReturnType<typeof prepareConnection>;
-type VersionRow = typeof versions.$inferSelect;
 
 function createRecordAccess(
   connection: Connection,
   userId: string,
 ): Omit<LockedRecords, 'counter'> {
-  const { tables, getVersions, listVersions, putVersions } = connection;
+  const { tables, getVersions, listVersions } = connection;
 
   async function getVersionRows(keys: RecordKey[]): Promise<VersionRow[]> {
     if (keys.length === 0) return [];
@@ -111,22 +98,7 @@ function createRecordAccess(
       (await attachData(await getVersionRows(keys))).map(row => row.change),
     list: async (afterSeq, limit) =>
       attachData(await listVersions.execute({ userId, afterSeq, limit })),
-    async put(changes, counter) {
-      await tables.write(
-        userId,
-        changes.map(row => row.change),
-      );
-      const rows = changes.map(({ change, seq, revised }): VersionRow => {
-        const { type, id, updatedAt } = change;
-        const deleted = 'deleted' in change;
-        return { userId, type, id, updatedAt, seq, revised, deleted };
-      });
-      await putVersions.execute({
-        userId,
-        counter,
-        rows: JSON.stringify(rows),
-      });
-    },
+    put: (changes, counter) => tables.write(userId, changes, counter),
   };
 }
 

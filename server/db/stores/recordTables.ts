@@ -1,8 +1,9 @@
 import { and, getTableColumns } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { groupBy, mapValues, omit } from 'es-toolkit';
-import type { Change, Instant, RecordType, Version } from '@domain/records';
+import { groupBy, mapValues, omit, partition } from 'es-toolkit';
+import type { Instant, RecordType, Version } from '@domain/records';
 import { RECORD_TYPES } from '@domain/schemas/changes';
+import type { NumberedChange } from '../../stores';
 import {
   dailyGoals,
   logEntries,
@@ -12,6 +13,7 @@ import {
   settings,
   slotGoals,
   userFoods,
+  type versions,
 } from '../schema/records';
 import {
   amongIds,
@@ -36,6 +38,17 @@ interface RecordHeader {
   id: string;
   updatedAt: Instant;
 }
+
+export type VersionRow = typeof versions.$inferSelect;
+
+const serializeVersionRows = (userId: string, changes: NumberedChange[]) =>
+  JSON.stringify(
+    changes.map(({ change, seq, revised }): VersionRow => {
+      const { type, id, updatedAt } = change;
+      const deleted = 'deleted' in change;
+      return { userId, type, id, updatedAt, seq, revised, deleted };
+    }),
+  );
 
 /** Moves records' data in and out of their typed tables. */
 export function recordTables(db: NodePgDatabase) {
@@ -63,21 +76,38 @@ export function recordTables(db: NodePgDatabase) {
   }
 
   return {
-    async write(userId: string, changes: Change[]): Promise<void> {
-      const live = changes.filter(change => 'data' in change);
+    async write(
+      userId: string,
+      changes: NumberedChange[],
+      counter: number,
+    ): Promise<void> {
       for (const type of RECORD_TYPES) {
-        const ids = changes
-          .filter(change => change.type === type && 'deleted' in change)
-          .map(({ id }) => id);
-        const rows = live
-          .filter(change => change.type === type)
-          .map(({ id, data }) => ({ ...data, userId, id }));
-        if (ids.length > 0) await tables[type].remove.execute({ userId, ids });
-        if (rows.length > 0)
-          await tables[type].put.execute({ rows: JSON.stringify(rows) });
+        const [deletions, upserts] = partition(
+          changes.filter(({ change }) => change.type === type),
+          ({ change }) => 'deleted' in change,
+        );
+        if (deletions.length > 0) {
+          await tables[type].remove.execute({
+            userId,
+            counter,
+            versionRows: serializeVersionRows(userId, deletions),
+            ids: deletions.map(({ change }) => change.id),
+          });
+        }
+        if (upserts.length > 0) {
+          const records = upserts.map(({ change }) => change as Version);
+          await tables[type].put.execute({
+            userId,
+            counter,
+            versionRows: serializeVersionRows(userId, upserts),
+            rows: JSON.stringify(
+              records.map(({ id, data }) => ({ ...data, userId, id })),
+            ),
+          });
+          if (type === 'meal')
+            await replaceItems(userId, records as Version<'meal'>[]);
+        }
       }
-      const savedMeals = live.filter(change => change.type === 'meal');
-      if (savedMeals.length > 0) await replaceItems(userId, savedMeals);
     },
 
     /** Returns the records in the order of `headers`. */

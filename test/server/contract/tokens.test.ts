@@ -43,6 +43,7 @@ describeContract('tokens', context => {
       [14, 200],
       [16, 401],
     ])('one that is %i minutes old gets %i', async (minutes, status) => {
+      await context.account.postSync();
       context.advanceClock(minutes * MINUTE_MS);
       expect(
         await context.account.sendRequest('POST', '/sync', { writes: [] }),
