@@ -137,15 +137,29 @@ test('an invalid amount gets an inline message and is not logged', async ({
   await expect(app.getField('Amount')).toHaveValue('1,000');
 });
 
-test('a double click on Log adds one entry and stays on Today', async ({
+test('a double click on Log adds one entry', async ({
   app,
   signInWithRecords,
 }) => {
   await signInWithRecords([buildFoodRecord(CHICKEN)]);
   await app.openFoodDetail(CHICKEN.name);
-  await app.getButton('Log 100 g').dblclick({ delay: 80 });
+  await app.getButton('Log 100 g').dblclick();
 
   await expect(app.getRow(CHICKEN.name, app.getRegion('Other'))).toHaveCount(1);
+});
+
+test('the second click of a double click does not press the next screen', async ({
+  app,
+  signInWithRecords,
+}) => {
+  await signInWithRecords([buildFoodRecord(CHICKEN)]);
+  await app.logFood(CHICKEN.name);
+  await app.page.mouse.down({ clickCount: 2 });
+  await app.page.mouse.up({ clickCount: 2 });
+
+  await expect(app.page.getByRole('tab', { selected: true })).toContainText(
+    'Today',
+  );
 });
 
 test('leaving the Food editor with unsaved text asks first', async ({

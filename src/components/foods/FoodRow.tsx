@@ -1,4 +1,5 @@
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { roundTo } from '@domain/decimal';
 import type { Helping } from '@domain/entries';
@@ -18,32 +19,30 @@ import { colors, size, space } from '@/theme';
 interface Props {
   food: Food;
   /** The serving that + adds: a typed quantity, or a recent food's last one. */
-  quick: AskForm | null;
-  onOpen(): unknown;
-  onAdd(helping: Helping): Promise<boolean>;
+  quickAddForm: AskForm | null;
+  onOpen(food: Food): unknown;
+  onAdd(food: Food, portion: Helping): Promise<boolean>;
 }
 
-export function FoodRow({ food, quick, onOpen, onAdd }: Props) {
-  const reading = quick && readAsk(food, quick);
-  const helping =
-    reading && 'serving' in reading
-      ? { foodId: food.id, food, ...reading }
-      : null;
-  const amount = helping
-    ? formatAmount(helping.serving.amount, helping.ask.unit)
+function FoodRowView({ food, quickAddForm, onOpen, onAdd }: Props) {
+  const result = quickAddForm && readAsk(food, quickAddForm);
+  const portion =
+    result && 'serving' in result ? { foodId: food.id, food, ...result } : null;
+  const amount = portion
+    ? formatAmount(portion.serving.amount, portion.ask.unit)
     : formatAmount(food.refAmount, food.unit);
   const macros =
-    helping?.serving ??
+    portion?.serving ??
     byMacro(macro => food[macro] && roundTo(food[macro], MACRO_STEP));
 
   return (
     <Row gap="none" style={styles.row}>
-      <Touchable onPress={onOpen} style={styles.main}>
+      <Touchable onPress={() => onOpen(food)} style={styles.main}>
         <Column gap="none" fills>
           <Text variant="item">{food.name}</Text>
-          {reading && 'problem' in reading ? (
+          {result && 'problem' in result ? (
             <Text variant="small" tone="quiet">
-              {reading.problem}
+              {result.problem}
             </Text>
           ) : (
             <MacroLine
@@ -53,19 +52,21 @@ export function FoodRow({ food, quick, onOpen, onAdd }: Props) {
             />
           )}
         </Column>
-        {!helping && <Icon name="chevron-right" tone="quiet" />}
+        {!portion && <Icon name="chevron-right" tone="quiet" />}
       </Touchable>
-      {helping && (
+      {portion && (
         <IconButton
           tinted
           icon="plus"
           label={`Add ${amount} of ${food.name}`}
-          onPress={() => onAdd(helping)}
+          onPress={() => onAdd(food, portion)}
         />
       )}
     </Row>
   );
 }
+
+export const FoodRow = memo(FoodRowView, isEqual);
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, borderTopColor: colors.line },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useDoubleClickGuard } from '@/hooks/useDoubleClickGuard';
 import { useSinglePress } from '@/hooks/useSinglePress';
 
 export interface TouchableProps extends AccessibilityProps {
@@ -17,9 +18,9 @@ export function Touchable({
   role = 'button',
   ...rest
 }: TouchableProps) {
-  const press = useSinglePress(onPress);
+  const handlePress = useDoubleClickGuard(useSinglePress(onPress));
   return (
-    <TouchableRipple borderless role={role} onPress={press} {...rest}>
+    <TouchableRipple borderless role={role} onPress={handlePress} {...rest}>
       <>{children}</>
     </TouchableRipple>
   );

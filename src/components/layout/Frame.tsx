@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleClickGuard } from '@/hooks/useDoubleClickGuard';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, radius, size, space } from '@/theme';
@@ -44,6 +45,7 @@ export function Frame({
   const { isWide: isDialog, isShort } = useLayout();
   const isSheet = !isDialog && phonePresentation === 'sheet';
   const isOverlay = isDialog || isSheet;
+  const handleScrimPress = useDoubleClickGuard(onClose);
   const dismissal = useDismissGesture(isSheet, onClose);
   const safeAreaPadding = {
     paddingBottom: isKeyboardVisible ? 0 : insets.bottom,
@@ -70,7 +72,7 @@ export function Frame({
             accessible={false}
             tabIndex={-1}
             style={StyleSheet.absoluteFill}
-            onPress={onClose}
+            onPress={handleScrimPress}
           />
         )}
         <Animated.View

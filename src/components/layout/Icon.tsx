@@ -2,6 +2,7 @@ import {
   Feather,
   type FeatherIconName,
 } from '@react-native-vector-icons/feather/static';
+import { memo } from 'react';
 import { colors, type Tone } from '@/theme';
 
 export type IconName = FeatherIconName;
@@ -13,6 +14,8 @@ interface Props {
 }
 
 /** Decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, tone = 'text' }: Props) {
+function IconView({ name, size = 20, tone = 'text' }: Props) {
   return <Feather aria-hidden name={name} size={size} color={colors[tone]} />;
 }
+
+export const Icon = memo(IconView);

@@ -1,4 +1,5 @@
 import { mapValues } from 'es-toolkit';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import {
   browserFontScale,
@@ -27,7 +28,7 @@ function limitBrowserFontScale(
   return { fontSize: fontSize * ratio, lineHeight: lineHeight * ratio };
 }
 
-export function Text({
+function TextView({
   variant = 'body',
   tone = 'text',
   centred,
@@ -50,6 +51,8 @@ export function Text({
     />
   );
 }
+
+export const Text = memo(TextView);
 
 const variants = StyleSheet.create(type);
 const tones = StyleSheet.create(mapValues(colors, color => ({ color })));

@@ -31,7 +31,7 @@ export function Sheet(props: SheetProps) {
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
       onRequestClose={props.onClose}>
-      <WindowRoot>
+      <WindowRoot isTransparent>
         <SheetPanel width={420} isInModal {...props} />
       </WindowRoot>
     </Modal>

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, weekOf, type Day } from '@domain/days';
 import { Touchable } from '@/components/forms/Touchable';
@@ -14,7 +16,7 @@ export interface DayStripProps {
 }
 
 /** The week that contains the day `week`. With `month` (YYYY-MM), days of other months are blank. */
-export function DayStrip({
+function DayStripView({
   week,
   month = '',
   chosen,
@@ -52,6 +54,8 @@ export function DayStrip({
     </Row>
   );
 }
+
+export const DayStrip = memo(DayStripView, isEqual);
 
 const styles = StyleSheet.create({
   day: {

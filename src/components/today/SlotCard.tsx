@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SlotLog } from '@domain/dayLog';
 import type { Day } from '@domain/days';
@@ -21,7 +23,7 @@ interface Props {
   dayBefore: SlotLog | undefined;
 }
 
-export function SlotCard({ day, slot, dayBefore }: Props) {
+function SlotCardView({ day, slot, dayBefore }: Props) {
   const navigation = useAppNavigation();
   const { clear, copy } = useEntries();
   const { slotId, name, entries, target } = slot;
@@ -115,6 +117,8 @@ export function SlotCard({ day, slot, dayBefore }: Props) {
     </Card>
   );
 }
+
+export const SlotCard = memo(SlotCardView, isEqual);
 
 const styles = StyleSheet.create({
   head: { paddingHorizontal: space.md, paddingVertical: space.sm },

@@ -22,6 +22,7 @@ import { useAddTarget } from '@/hooks/useAddTarget';
 import { useFoods } from '@/hooks/useFoods';
 import { DATABASE_UNREACHABLE, useFoodSearch } from '@/hooks/useFoodSearch';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { addParams, placeParams, type ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
 
@@ -40,22 +41,22 @@ export function FoodSearchScreen({
     words,
     place?.slotId ?? null,
   );
-  const first = words ? sections[0]?.rows[0]?.food : undefined;
+  const firstFood = words ? sections[0]?.rows[0]?.food : undefined;
 
-  async function open(food: Food) {
+  const openFood = useStableCallback(async (food: Food) => {
     if (await cache(food))
       navigation.navigate('FoodDetail', {
         ...params,
         foodId: food.id,
         typed: quantity ? query : undefined,
       });
-  }
+  });
 
-  async function quickAdd(food: Food, helping: Helping) {
+  const addFood = useStableCallback(async (food: Food, portion: Helping) => {
     setAddedCount(count => count + 1);
-    const [added] = await Promise.all([add(helping), cache(food)]);
+    const [added] = await Promise.all([add(portion), cache(food)]);
     return added;
-  }
+  });
 
   const createFoodButton = (
     <ActionButton
@@ -98,7 +99,7 @@ export function FoodSearchScreen({
                 value={query}
                 selectionTurn={addedCount}
                 onChangeText={setQuery}
-                onSubmit={() => first && open(first)}
+                onSubmit={() => firstFood && openFood(firstFood)}
               />
             </Column>
             <IconButton
@@ -142,11 +143,11 @@ export function FoodSearchScreen({
               <FoodRow
                 key={food.id}
                 food={food}
-                quick={
+                quickAddForm={
                   quantity || isRecent ? openingForm(food, quantity) : null
                 }
-                onOpen={() => open(food)}
-                onAdd={helping => quickAdd(food, helping)}
+                onOpen={openFood}
+                onAdd={addFood}
               />
             ))}
           </Column>

@@ -15,6 +15,7 @@ import { DaySwitcher } from '@/components/today/DaySwitcher';
 import { useDayLog, usePlace, useToday } from '@/hooks/useDayLog';
 import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import {
   placeParams,
   useAppNavigation,
@@ -33,10 +34,10 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
   // Taps can come faster than the screen redraws, and each must count.
   const latestDay = useRef(day);
   latestDay.current = day;
-  function showDay(next: Day) {
+  const showDay = useStableCallback((next: Day) => {
     latestDay.current = next;
     navigation.setParams({ day: next === today ? undefined : next });
-  }
+  });
 
   const getDefaultDestination = () =>
     placeParams({ day, slotId: log && likelySlotId(log, now()) });
