@@ -1,11 +1,14 @@
 import { closeOnSignal, runCommand, SetupError } from '../command';
 import { migrateDatabase, withSession } from '../db/database';
+import { isOutage } from '../db/errors';
 import { readDatabaseUrl } from '../settings';
 import { importWithProgress } from './import/consoleImport';
 import { FOOD_SOURCES } from './sources';
 
 const USAGE = `Usage: npm run foods:import -- <source> <file, directory or URL>...
 Sources: ${[...FOOD_SOURCES.keys()].join(', ')}`;
+const RESUME_ADVICE =
+  'The foods imported so far are kept: run the command again to finish.';
 
 runCommand(async () => {
   const [sourceName = '', ...locations] = process.argv.slice(2);
@@ -16,13 +19,13 @@ runCommand(async () => {
 
   const interruption = new AbortController();
   closeOnSignal(async () =>
-    interruption.abort(
-      new SetupError(
-        'Interrupted. The foods imported so far are kept: run the command again to finish.',
-      ),
-    ),
+    interruption.abort(new SetupError(`Interrupted. ${RESUME_ADVICE}`)),
   );
   await withSession(databaseUrl, session =>
     importWithProgress(session, sourceName, locations, interruption.signal),
-  );
+  ).catch((error: unknown) => {
+    throw isOutage(error)
+      ? new SetupError(`PostgreSQL became unavailable. ${RESUME_ADVICE}`)
+      : error;
+  });
 });

@@ -77,6 +77,14 @@ describe('a repeated import', () => {
     ]);
   });
 
+  it('recognises an id that a spreadsheet formatted as a decimal', async () => {
+    await importRows([OATCAKE.with(0, '123')]);
+    expect(await importRows([OATCAKE.with(0, '123.0')])).toMatchObject({
+      added: 0,
+      unchanged: 1,
+    });
+  });
+
   it('adds each food once when two imports run together', async () => {
     const [first, second] = await Promise.all([
       importRows([OATCAKE, CREAM]),
@@ -126,6 +134,13 @@ describe('validation', () => {
       'products.csv': formatProducts([row]),
     });
     expect(summary).toMatchObject({ added: 0, skipped: { [reason]: 1 } });
+  });
+
+  it('skips a row whose cells an unescaped delimiter has shifted', async () => {
+    const summary = await importFile(
+      `${formatCsv(TABLE)}13-001,Milk 1,5,3.4,4.8,1.5\n`,
+    );
+    expect(summary.skipped).toEqual({ 'more cells than the header': 1 });
   });
 
   it('shortens a name and a brand so that the food can be logged', async () => {
@@ -204,6 +219,14 @@ describe('a table saved by a spreadsheet', () => {
           COFID_HEADER.map(header => header.toUpperCase()),
         ),
       ),
+    ],
+    [
+      'units in the cells',
+      formatCsv(TABLE, { cast: { number: value => `${value} g` } }),
+    ],
+    [
+      'a delimiter after each data row',
+      formatCsv([COFID_HEADER, [...OATCAKE, ''], [...CREAM, '']]),
     ],
     ['gzip compression', gzipSync(formatCsv(TABLE))],
   ])('gives the same foods with %s', async (_description, content) => {

@@ -80,6 +80,23 @@ describe('usda-sr', () => {
     ]);
   });
 
+  it('reads ABBREV after a spreadsheet has saved it as CSV', async () => {
+    await catalogue.importFiles('usda-sr', files);
+    const cells = abbreviatedCells
+      .map(cell => cell.replaceAll('~', ''))
+      .with(0, 1901);
+    const summary = await catalogue.importFiles('usda-sr', {
+      'ABBREV.csv': formatCsv([['Abbreviated nutrients'], cells]),
+      'FOOD_DES.txt': files['FOOD_DES.txt'],
+    });
+    expect(summary).toEqual({
+      added: 0,
+      changed: 0,
+      unchanged: 1,
+      skipped: {},
+    });
+  });
+
   it('names the missing file of food names', async () => {
     await expect(
       catalogue.importFiles('usda-sr', { 'ABBREV.txt': files['ABBREV.txt'] }),

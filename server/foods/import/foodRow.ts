@@ -26,6 +26,7 @@ export interface PublishedFood {
 export type FoodRow = Omit<CatalogueRow, 'updatedAt'>;
 
 export type SkipReason =
+  | 'more cells than the header'
   | 'missing or invalid id'
   | 'invalid barcode'
   | 'missing name'
@@ -34,11 +35,14 @@ export type SkipReason =
   | 'macros exceed the food’s weight'
   | 'duplicate id';
 
+/** Consecutive rows of a source, each read as a food or already skipped. */
+export type FoodChunk = (PublishedFood | SkipReason)[];
+
 const VALID_ID = /^[\w.-]{1,40}$/;
 const DECIMAL = /^[+-]?(?:\d+[.,]?\d*|[.,]\d+)(?:e[+-]?\d+)?$/i;
 const TRACE = /^(?:tr|traces?|<[\d.,]+)$/i;
-/** Brackets mark an estimate, and a dagger or an asterisk marks a footnote. */
-const ANNOTATION = /[()[\]†*\s]/g;
+/** The brackets of an estimate, a footnote mark, or the unit. */
+const ANNOTATION = /[()[\]†*\s]|g$/g;
 const CLEAN_ASCII = /^[!-~]+(?: [!-~]+)*$/;
 const UNPRINTABLE = /[\p{Control}\p{Surrogate}]/gu;
 /** The most that a table publishes. Further digits are floating-point noise. */
@@ -47,7 +51,7 @@ const MAX_ALIASES_LENGTH = 2_000;
 
 /** Returns null for an unknown value. Per 100 g, a comma can only be a decimal mark. */
 function parseGrams(cell = ''): number | null {
-  const text = cell.replace(ANNOTATION, '');
+  const text = cell.normalize('NFKC').replace(ANNOTATION, '');
   if (DECIMAL.test(text))
     return round(Number(text.replace(',', '.')), MACRO_DECIMALS);
   return TRACE.test(text) ? 0 : null;

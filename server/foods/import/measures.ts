@@ -58,7 +58,10 @@ function parseLabel(label: string) {
   return { unit, qualifier: detail };
 }
 
-function parsePortion({ description = '', grams = '' }: Portion) {
+function parsePortion({
+  description = '',
+  grams = '',
+}: Portion): ParsedPortion | null {
   const [, amountText = '', label = ''] =
     AMOUNT_AND_LABEL.exec(tidyText(description).toLowerCase()) ?? [];
   if (!label || WEIGHT_LABEL.test(label)) return null;
@@ -69,6 +72,17 @@ function parsePortion({ description = '', grams = '' }: Portion) {
     ...parseLabel(label),
     grams: roundTo(new Exact(totalGrams).div(amount), 0.001),
   };
+}
+
+const MAX_CACHE_SIZE = 20_000;
+const portionCache = new Map<string, ParsedPortion | null>();
+
+/** Parsing a portion costs more than the rest of a row, and products repeat a few thousand. */
+function parseCachedPortion(portion: Portion) {
+  const key = JSON.stringify([portion.description, portion.grams]);
+  if (portionCache.size >= MAX_CACHE_SIZE) portionCache.clear();
+  if (!portionCache.has(key)) portionCache.set(key, parsePortion(portion));
+  return portionCache.get(key);
 }
 
 const isValidMeasure = ({ unit, grams }: Measure) =>
@@ -84,9 +98,7 @@ const isValidMeasure = ({ unit, grams }: Measure) =>
  * the first unqualified one is named "cup" and the others like "cup (sliced)".
  */
 export function buildMeasures(portions: Portion[]): Measure[] {
-  const parsed: ParsedPortion[] = portions.flatMap(
-    portion => parsePortion(portion) ?? [],
-  );
+  const parsed = portions.flatMap(portion => parseCachedPortion(portion) ?? []);
   const measures: Measure[] = [];
   for (const portion of parsed) {
     const { grams, qualifier } = portion;

@@ -1,7 +1,7 @@
-import { minBy } from 'es-toolkit';
+import { compact, minBy } from 'es-toolkit';
 import { SetupError } from '../../command';
 import type { FoodSource } from '../sources/foodSource';
-import type { PublishedFood } from './foodRow';
+import type { FoodChunk } from './foodRow';
 import { openSheets, type Sheet } from './sheets';
 import { findTables, readTableRows, type Table, type TableRow } from './tables';
 
@@ -18,13 +18,16 @@ function findFoodTables(source: FoodSource, files: Sheet[][]): Table[] {
   );
 }
 
-const getRowId = (source: FoodSource, { id = '' }: TableRow) =>
-  source.normaliseId?.(id) ?? id;
+function getRowId(source: FoodSource, row: TableRow): string {
+  // A spreadsheet may format the id 123 as "123.0".
+  const id = row.id?.replace(/[.,]0+$/, '') ?? '';
+  return source.normaliseId?.(id) ?? id;
+}
 
 async function groupRowsById(source: FoodSource, tables: Table[]) {
   const rowsById = new Map<string, TableRow[]>();
   for await (const rows of readTableRows(tables)) {
-    for (const row of rows) {
+    for (const row of compact(rows)) {
       const id = getRowId(source, row);
       const group = rowsById.get(id) ?? [];
       group.push(row);
@@ -39,7 +42,7 @@ export async function* readSource(
   source: FoodSource,
   paths: string[],
   onNotice?: (message: string) => void,
-): AsyncIterable<PublishedFood[]> {
+): AsyncIterable<FoodChunk> {
   const files: Sheet[][] = [];
   for (const path of paths) files.push(await openSheets(path, source));
   const foodTables = findFoodTables(source, files);
@@ -55,6 +58,7 @@ export async function* readSource(
 
   for await (const rows of readTableRows(foodTables)) {
     yield rows.map(row => {
+      if (!row) return 'more cells than the header';
       const id = getRowId(source, row);
       return source.mapRow(
         { ...row, id },

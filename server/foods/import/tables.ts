@@ -84,7 +84,7 @@ function matchPositionalLayout(
   if (!sheet.fileName.toUpperCase().startsWith(layout.fileStem))
     return {
       missingCount: columnIndexes.length + 1,
-      message: `The input has no ${layout.fileStem}.txt (columns ${Object.keys(layout.columnIndexes).join(', ')})`,
+      message: `The input has no ${layout.fileStem}.txt`,
     };
   const columnCount = Math.max(0, ...sheet.firstRows.map(row => row.length));
   const missing = columnIndexes.filter(([, index]) => index >= columnCount);
@@ -122,19 +122,35 @@ export function findTables(files: Sheet[][], layout: TableLayout) {
   };
 }
 
-/** Streams the data rows of `tables` in chunks, without empty rows. */
+/** The header's cell count, or more when every row ends in a delimiter. */
+function getMaxCellCount({ sheet, firstDataRowIndex }: Table): number {
+  const header = sheet.firstRows[firstDataRowIndex - 1];
+  if (!header) return Infinity;
+  const dataRows = sheet.firstRows
+    .slice(firstDataRowIndex)
+    .filter(row => row.length >= header.length);
+  return (minBy(dataRows, row => row.length) ?? header).length;
+}
+
+/**
+ * Streams the data rows of `tables` in chunks, without empty rows. A row is
+ * null when an unescaped delimiter has shifted its cells.
+ */
 export async function* readTableRows(tables: Table[]) {
-  for (const { sheet, columnIndexes, firstDataRowIndex } of tables) {
+  for (const table of tables) {
+    const maxCellCount = getMaxCellCount(table);
     let rowIndex = 0;
-    for await (const chunk of sheet.readChunks()) {
-      const rows: TableRow[] = [];
+    for await (const chunk of table.sheet.readChunks()) {
+      const rows: (TableRow | null)[] = [];
       for (const cells of chunk) {
         // A line with one cell is empty, a footnote or an end-of-file marker.
-        if (rowIndex++ < firstDataRowIndex || cells.length === 1) continue;
+        if (rowIndex++ < table.firstDataRowIndex || cells.length === 1)
+          continue;
         const row: TableRow = {};
-        for (const [field, index] of columnIndexes)
+        for (const [field, index] of table.columnIndexes)
           row[field] = cells[index]?.trim();
-        if (Object.values(row).some(Boolean)) rows.push(row);
+        if (Object.values(row).some(Boolean))
+          rows.push(cells.length > maxCellCount ? null : row);
       }
       yield rows;
     }

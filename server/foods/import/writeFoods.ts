@@ -4,8 +4,8 @@ import type { Session } from '../../db/database';
 import { createBatchWriter } from './batchWriter';
 import {
   buildFoodRow,
+  type FoodChunk,
   type FoodRow,
-  type PublishedFood,
   type SkipReason,
 } from './foodRow';
 
@@ -32,7 +32,7 @@ const ROWS_PER_EVENT_LOOP_TURN = 50;
 export async function writeFoods(
   session: Session,
   sourceName: string,
-  chunks: AsyncIterable<PublishedFood[]> | Iterable<PublishedFood[]>,
+  chunks: AsyncIterable<FoodChunk> | Iterable<FoodChunk>,
   { batchSize = DEFAULT_BATCH_SIZE, signal, onProgress }: WriteOptions = {},
 ): Promise<ImportSummary> {
   const summary: ImportSummary = {
@@ -53,7 +53,8 @@ export async function writeFoods(
       for (const [index, food] of foods.entries()) {
         // Lets the event loop advance the statements of the previous batch.
         if (index % ROWS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
-        const row = buildFoodRow(sourceName, food);
+        const row =
+          typeof food === 'string' ? food : buildFoodRow(sourceName, food);
         if (typeof row === 'string') countSkipped(row);
         else if (batch.has(row.externalId)) countSkipped('duplicate id');
         else batch.set(row.externalId, row);

@@ -1,4 +1,4 @@
-import { and, isNotNull, isNull, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, isNotNull, isNull, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { Database } from '../../db/database';
 import {
@@ -10,6 +10,9 @@ import { generateEdits } from './spelling';
 import { isUnspacedScript, stemWord } from './terms';
 
 const GENERIC_CANDIDATE_COUNT = 120;
+/** These two approximate ranking.ts, to choose the generic candidates. */
+const SUBJECT_BONUS = 2;
+const WHOLE_WORD_BONUS = 3;
 const PRODUCT_CANDIDATE_COUNT = 60;
 /** Bounds the rows read for a word that thousands of products have. */
 const PRODUCT_SCAN_LIMIT = 1_000;
@@ -31,8 +34,8 @@ const formatTsquery = (wordLists: QueryWord[][]) =>
     )
     .join(' | ');
 
-const matchTsquery = (terms: SQLWrapper, placeholder: string) =>
-  sql`${terms} @@ ${sql.placeholder(placeholder)}::tsquery`;
+const matchTsquery = (placeholder: string) =>
+  sql`${foods.terms} @@ ${sql.placeholder(placeholder)}::tsquery`;
 
 const removePrefix = (word: QueryWord) => ({ ...word, prefix: null });
 
@@ -46,9 +49,11 @@ export function createCandidateFinder(db: Database) {
   const genericQuery = db
     .select()
     .from(foods)
-    .where(and(isNull(foods.gtin), matchTsquery(foods.terms, 'allWords')))
+    .where(and(isNull(foods.gtin), matchTsquery('allWords')))
     .orderBy(
-      sql`${foods.baseCost} - 2 * (${matchTsquery(foods.terms, 'subject')})::int - 3 * (${matchTsquery(foods.terms, 'wholeWords')})::int`,
+      sql`${foods.baseCost}
+        - ${SUBJECT_BONUS} * (${matchTsquery('subject')})::int
+        - ${WHOLE_WORD_BONUS} * (${matchTsquery('wholeWords')})::int`,
       foods.externalId,
     )
     .limit(GENERIC_CANDIDATE_COUNT)
@@ -60,7 +65,7 @@ export function createCandidateFinder(db: Database) {
     .where(
       and(
         isNotNull(foods.gtin),
-        matchTsquery(foods.terms, 'indexedWords'),
+        matchTsquery('indexedWords'),
         // The function form of @@ filters rows without using the index.
         sql`ts_match_vq(${foods.terms}, ${sql.placeholder('allWords')}::tsquery)`,
       ),

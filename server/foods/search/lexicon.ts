@@ -47,7 +47,8 @@ export const SPECIALTY_TERMS = createTermSet(`
 `);
 
 /** Rarely eaten parts whose words are plain one by one. */
-export const SPECIALTY_PHRASE = /separable fat|skin only|backfat|salt pork/i;
+export const SPECIALTY_PHRASE =
+  /separable fat|(?:fat|skin) only|backfat|salt pork/i;
 
 /** Words that start a list of additions, as in "canned in oil". */
 export const PREPOSITIONS = createTermSet('with w in from');

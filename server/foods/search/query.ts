@@ -16,7 +16,7 @@ export interface QueryVariant {
   cost: number;
 }
 
-const REWRITE_COST = 0.2;
+const REWRITE_COST = 0.6;
 const FALLBACK_COST = 2;
 const MAX_COMPOUND_LENGTH = 16;
 const MIN_COMPOUND_PART_LENGTH = 3;

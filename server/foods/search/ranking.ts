@@ -13,7 +13,7 @@ import { MEAT_TERMS, STOP_TERMS } from './lexicon';
 import type { QueryVariant, QueryWord } from './query';
 import { isUnspacedScript } from './terms';
 
-export interface Candidate extends FoodNames {
+interface Candidate extends FoodNames {
   baseCost: number;
 }
 

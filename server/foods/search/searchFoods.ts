@@ -58,13 +58,10 @@ export function createFoodSearch(db: Database) {
   const searchProducts = async (variants: QueryVariant[]) =>
     rankCandidates(await finder.findProducts(variants), variants);
 
-  async function buildCorrectedVariants(
-    words: QueryWord[],
-    mayBeBrand: boolean,
-  ) {
-    const corrected = await Promise.all(
+  const addCorrections = (words: QueryWord[], mayBeBrand: boolean) =>
+    Promise.all(
       words.map(async word => {
-        // Beside other words, a short one has too many neighbours: "oat" is not "fat".
+        // Beside other words, a short one has too many corrections: "oat" is not "fat".
         if (word.term.length <= 3 && words.length > 1) return word;
         const corrections = (await finder.findCorrections(word)).filter(
           term => !mayBeBrand || hasSameEnds(term, word.term),
@@ -72,12 +69,6 @@ export function createFoodSearch(db: Database) {
         return { ...word, corrections };
       }),
     );
-    return [
-      ...buildVariants(corrected),
-      ...splitCompounds(words),
-      ...omitOptionalWords(corrected),
-    ];
-  }
 
   return async function searchFoods(query: string): Promise<CatalogueRow[]> {
     const words = parseQuery(query);
@@ -102,18 +93,23 @@ export function createFoodSearch(db: Database) {
           ...typedVariants,
           ...shorterVariants,
         ]);
-    } else if (products.length > 0) {
-      const variants = await buildCorrectedVariants(
+    } else {
+      const corrected = await addCorrections(
         words,
         products.length >= MIN_BRAND_PRODUCT_COUNT,
       );
-      genericFoods = (await searchGenericFoods(variants)).filter(isCloseMatch);
-    } else {
-      const variants = await buildCorrectedVariants(words, false);
-      [genericFoods, products] = await Promise.all([
-        searchGenericFoods(variants),
-        searchProducts(variants),
+      const splitVariants = splitCompounds(words);
+      genericFoods = await searchGenericFoods([
+        ...buildVariants(corrected),
+        ...omitOptionalWords(corrected),
+        ...splitVariants,
       ]);
+      if (products.length > 0) genericFoods = genericFoods.filter(isCloseMatch);
+      else
+        products = await searchProducts([
+          { words: corrected, cost: 0 },
+          ...splitVariants,
+        ]);
     }
     if (genericFoods.length + products.length === 0 && words.length > 1)
       genericFoods = await searchGenericFoods(omitAnyWords(words));
