@@ -16,6 +16,7 @@ export const LIMITS = {
   bodyBytes: 2 * 1024 * 1024,
   writesPerCall: 500,
   changesPerPage: 1_000,
+  mealsPerPage: 100,
 } as const;
 
 /** 100000 as "100,000", for messages. */

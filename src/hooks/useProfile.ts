@@ -16,10 +16,6 @@ import { useAccount, useServices, useSession } from './useServices';
 
 const LAST_SYNC_MS = 8_000;
 
-/** Text decoding can strip the byte order mark, which Excel needs to read UTF-8. */
-const restoreByteOrderMark = (text: string) =>
-  text.replace(/^\ufeff?/, '\ufeff');
-
 export const useIsPremium = () => useAtomValue(premiumAtom);
 
 export function useProfile() {
@@ -43,10 +39,10 @@ export function useProfile() {
         tell('Preparing your export…');
         // The server makes the file, so it must have this device's latest first.
         await account.sync.syncNow();
-        const text = await account.backend.exportAccount(format);
+
         await shareFile({
           ...EXPORT_FILES[format],
-          text: format === 'csv' ? restoreByteOrderMark(text) : text,
+          text: await account.backend.exportAccount(format),
         });
         tell('Your export is ready');
       } catch (error) {

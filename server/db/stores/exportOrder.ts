@@ -1,41 +1,31 @@
-import { and, eq, sql } from 'drizzle-orm';
-import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { RecordKey, RecordType, Version } from '@domain/records';
+import { eq, sql } from 'drizzle-orm';
+import type { RecordType } from '@domain/records';
+import type { Database } from '../database';
 import { logEntries } from '../schema/records';
 import { RECORD_TABLES } from './recordTables';
 
-interface PageQuery {
-  userId: string;
-  type: RecordType;
-  /** The last record of the previous page. */
-  after?: Version;
-  limit: number;
-}
-
-/** One page of live record keys. Entries sort by date and creation time, other types by id. */
-export async function listKeysAfter(
-  db: NodePgDatabase,
-  { userId, type, after, limit }: PageQuery,
-): Promise<RecordKey[]> {
+/**
+ * The ids of all live records of `type`: entries by date and creation time,
+ * others by id. One query fixes the order, so a concurrent edit can't move a
+ * record between export pages.
+ */
+export async function listExportIds(
+  db: Database,
+  userId: string,
+  type: RecordType,
+): Promise<string[]> {
   const table = RECORD_TABLES[type];
   const sortColumns =
     type === 'logEntry'
       ? [logEntries.date, logEntries.createdAt, table.id]
       : [table.id];
-  const afterValues =
-    after?.type === 'logEntry'
-      ? [after.data.date, after.data.createdAt, after.id]
-      : [after?.id];
-  const rows = await db
-    .select({ id: sql<string>`${table.id}` })
+  const [row] = await db
+    .select({
+      ids: sql<
+        string[] | null
+      >`json_agg(${table.id} order by ${sql.join(sortColumns, sql`, `)})`,
+    })
     .from(table)
-    .where(
-      and(
-        eq(table.userId, userId),
-        after && sql`${sortColumns} > ${afterValues}`,
-      ),
-    )
-    .orderBy(...sortColumns)
-    .limit(limit);
-  return rows.map(({ id }) => ({ type, id }));
+    .where(eq(table.userId, userId));
+  return row?.ids ?? [];
 }

@@ -1,6 +1,7 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 import type pg from 'pg';
+import { LIMITS } from '@domain/limits';
 import {
   deletionOf,
   keyOf,
@@ -15,7 +16,7 @@ import { drizzleOn, type Database } from '../database';
 import { users } from '../schema/accounts';
 import { versions } from '../schema/records';
 import { runTransaction } from '../transaction';
-import { listKeysAfter } from './exportOrder';
+import { listExportIds } from './exportOrder';
 import { recordTables, type VersionRow } from './recordTables';
 import { amongIds, ofUser } from './rowStatements';
 
@@ -61,6 +62,14 @@ function prepareConnection(client: pg.PoolClient) {
 
 type Connection = ReturnType<typeof prepareConnection>;
 
+/** Ends a page early, because a meal can be 100 times the size of any other record. */
+function limitMealCount(rows: VersionRow[]): VersionRow[] {
+  const firstExcessMeal = rows.filter(row => row.type === 'meal')[
+    LIMITS.mealsPerPage
+  ];
+  return firstExcessMeal ? rows.slice(0, rows.indexOf(firstExcessMeal)) : rows;
+}
+
 function createRecordAccess(
   connection: Connection,
   userId: string,
@@ -97,28 +106,22 @@ function createRecordAccess(
     get: async keys =>
       (await attachData(await getVersionRows(keys))).map(row => row.change),
     list: async (afterSeq, limit) =>
-      attachData(await listVersions.execute({ userId, afterSeq, limit })),
+      attachData(
+        limitMealCount(await listVersions.execute({ userId, afterSeq, limit })),
+      ),
     put: (changes, counter) => tables.write(userId, changes, counter),
   };
 }
 
-export function createRecordStore({ $client: pool }: Database): RecordStore {
+export function createRecordStore(db: Database): RecordStore {
+  const pool = db.$client;
   const getConnection = memoize(prepareConnection);
   pool.on('remove', client => getConnection.cache.delete(client));
 
-  const readPage = (userId: string, type: RecordType, after?: Version) =>
+  const readRecords = (userId: string, keys: RecordKey[]) =>
     runTransaction(
       pool,
-      async client => {
-        const connection = getConnection(client);
-        const keys = await listKeysAfter(connection.db, {
-          userId,
-          type,
-          after,
-          limit: EXPORT_PAGE_SIZE,
-        });
-        return createRecordAccess(connection, userId).get(keys);
-      },
+      client => createRecordAccess(getConnection(client), userId).get(keys),
       BEGIN_SNAPSHOT,
     );
 
@@ -139,11 +142,15 @@ export function createRecordStore({ $client: pool }: Database): RecordStore {
       ),
 
     async *pages<T extends RecordType>(userId: string, type: T) {
-      let page = await readPage(userId, type);
-      while (page.length > 0) {
-        yield page as Version<T>[];
-        if (page.length < EXPORT_PAGE_SIZE) return;
-        page = await readPage(userId, type, page.at(-1) as Version);
+      const ids = await listExportIds(db, userId, type);
+      const pageSize = type === 'meal' ? LIMITS.mealsPerPage : EXPORT_PAGE_SIZE;
+      for (const pageIds of chunk(ids, pageSize)) {
+        const changes = await readRecords(
+          userId,
+          pageIds.map(id => ({ type, id })),
+        );
+        const page = changes.filter(change => 'data' in change);
+        if (page.length > 0) yield page as Version<T>[];
       }
     },
   };
