@@ -17,6 +17,7 @@ runCommand(async () => {
   const api = await startDevServer({
     DATABASE_URL: databaseUrl,
     SMTP_URL: mail.smtpUrl,
+    HOST: process.env.HOST,
     PORT: process.env.PORT,
   });
   await withSession(databaseUrl, loadSampleProducts);

@@ -2,6 +2,9 @@ import pluralize from 'pluralize';
 import { formatNumber } from './numbers';
 import { tidyText } from './text';
 
+// pluralize would turn "cookies" into "cooky".
+pluralize.addSingularRule(/(cookie|brownie|smoothie|veggie)s$/i, '$1');
+
 export type UnitKind = 'mass' | 'volume' | 'count';
 
 interface StandardUnit {

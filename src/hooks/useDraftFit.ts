@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { atom, useAtomValue, useStore } from 'jotai';
+import { useMemo, useState } from 'react';
 import { fitToGoal, outOfReach } from '@domain/fit/fitToGoal';
 import { askToForm } from '@domain/forms/askForm';
 import {
@@ -6,48 +7,66 @@ import {
   type DraftRow,
   type MealDraft,
 } from '@domain/meals/draft';
-import { useDraftEditor, useMealDraft } from './useMealDraft';
+import { draftAtoms } from '@/store/atoms/drafts';
+import { useDraftEditor } from './useMealDraft';
 
-/** A fit stays on show, and can be undone, until the foods or the goal change again. */
+/** The outcome of a fit, with the `items` and `goal` that it applies to. */
+interface FitResult extends Pick<MealDraft, 'items' | 'goal'> {
+  error?: string;
+  rowsBeforeFit?: DraftRow[];
+  hints?: string[];
+}
+
+/** A fit's result is shown, and can be undone, until the foods or the goal change. */
 export function useDraftFit(mealId: string) {
+  const atoms = useStore();
   const editor = useDraftEditor(mealId);
-  const { draft, rows, helpings } = useMealDraft(mealId);
-  const [last, setLast] = useState<{
-    of: MealDraft;
-    before?: DraftRow[];
-    problem?: string;
-  } | null>(null);
-  const shown =
-    last?.of.items === draft.items && last.of.goal === draft.goal ? last : null;
+  const [lastResult, setLastResult] = useState<FitResult | null>(null);
+  const currentResultAtom = useMemo(
+    () =>
+      atom(get => {
+        const { items, goal } = get(draftAtoms(mealId).draft);
+        return lastResult?.items === items && lastResult.goal === goal
+          ? lastResult
+          : null;
+      }),
+    [mealId, lastResult],
+  );
+  const result = useAtomValue(currentResultAtom);
 
-  return {
-    problem: shown?.problem,
-    before: shown?.before,
-    unreached: shown?.before ? outOfReach(helpings, draft.goal) : [],
+  function applyFit() {
+    const { items, goal } = atoms.get(draftAtoms(mealId).draft);
+    const rows = atoms.get(draftAtoms(mealId).rows);
+    const rowsError = rowsProblem(rows);
+    if (rowsError) return setLastResult({ items, goal, error: rowsError });
 
-    fit() {
-      const problem = rowsProblem(rows);
-      const fit = problem
-        ? { problem }
-        : fitToGoal(
-            rows.flatMap(({ item, helping }) =>
-              helping ? { ...helping, locked: item.locked } : [],
-            ),
-            draft.goal,
-          );
-      if ('problem' in fit) return setLast({ of: draft, ...fit });
-      const items = draft.items.map((item, index) => {
-        const fitted = fit.helpings[index];
-        return fitted && !item.locked
-          ? { ...item, form: askToForm(fitted.ask) }
-          : item;
-      });
-      setLast({ of: { ...draft, items }, before: shown?.before ?? rows });
-      return editor.change({ items });
-    },
+    const fit = fitToGoal(
+      rows.flatMap(({ item, helping }) =>
+        helping ? { ...helping, locked: item.locked } : [],
+      ),
+      goal,
+    );
+    if ('problem' in fit)
+      return setLastResult({ items, goal, error: fit.problem });
 
-    undo: () =>
-      shown?.before &&
-      editor.change({ items: shown.before.map(row => row.item) }),
-  };
+    const fittedItems = items.map((item, index) => {
+      const fitted = fit.helpings[index];
+      return fitted && !item.locked
+        ? { ...item, form: askToForm(fitted.ask) }
+        : item;
+    });
+    setLastResult({
+      items: fittedItems,
+      goal,
+      rowsBeforeFit: result?.rowsBeforeFit ?? rows,
+      hints: outOfReach(fit.helpings, goal),
+    });
+    return editor.change({ items: fittedItems });
+  }
+
+  const undoFit = () =>
+    result?.rowsBeforeFit &&
+    editor.change({ items: result.rowsBeforeFit.map(row => row.item) });
+
+  return { result, applyFit, undoFit };
 }

@@ -1,11 +1,14 @@
+import { useAtomValue, useStore } from 'jotai';
 import { useRef, useState } from 'react';
 import { v4 as newId } from 'uuid';
-import { mealFromDraft, mealNameForm, rowsProblem } from '@domain/meals/draft';
+import { mealFromDraft, mealNameForm } from '@domain/meals/draft';
 import { instantOf } from '@domain/records';
 import { check } from '@domain/schemas/fields';
+import type { TextFieldHandle } from '@/components/forms/TextField';
 import { useAppNavigation } from '@/navigation/routes';
+import { draftAtoms } from '@/store/atoms/drafts';
 import { useLeaveGuard } from './useLeaveGuard';
-import { useDraftEditor, useMealDraft } from './useMealDraft';
+import { useDraftEditor } from './useMealDraft';
 import { useMeals } from './useMeals';
 import { useQuestion } from './usePrompts';
 import { useServices } from './useServices';
@@ -17,11 +20,18 @@ export function useMealBuilder(mealId: string) {
   const ask = useQuestion();
   const meals = useMeals();
   const editor = useDraftEditor(mealId);
-  const { draft, rows, saved, tally, isUnsaved } = useMealDraft(mealId);
-  const [tried, setTried] = useState<'save' | 'use' | null>(null);
-  const nameRef = useRef<{ focus(): void }>(null);
-  const name = check(mealNameForm, { name: draft.name });
-  const problem = rowsProblem(rows);
+  const atomStore = useStore();
+  const atoms = draftAtoms(mealId);
+  const saved = useAtomValue(atoms.saved);
+  const mealName = useAtomValue(atoms.mealName);
+  const isUnsaved = useAtomValue(atoms.isUnsaved);
+  const rowsError = useAtomValue(atoms.rowsError);
+  const [attemptedAction, setAttemptedAction] = useState<'save' | 'use' | null>(
+    null,
+  );
+  const nameRef = useRef<TextFieldHandle>(null);
+  const nameCheck = check(mealNameForm, { name: mealName });
+  const nameError = 'problem' in nameCheck ? nameCheck.problem : null;
 
   const allowLeaving = useLeaveGuard(isUnsaved, async () => {
     const answer = await ask({
@@ -37,43 +47,47 @@ export function useMealBuilder(mealId: string) {
     return answer !== null;
   });
 
-  async function finishIf(isDone: boolean) {
-    if (!isDone) return false;
+  async function closeOnSuccess(hasSucceeded: boolean) {
+    if (!hasSucceeded) return false;
     allowLeaving();
     navigation.popTo('Tabs', { screen: 'MyMeals' });
     await editor.discard();
     return true;
   }
 
-  /** Opens a screen that needs every food to have a serving. */
-  const whenServable = (open: () => void) => () =>
-    problem ? setTried(tried ?? 'use') : open();
+  /** Shows `rowsError` instead of opening a screen that needs every food to have a serving. */
+  const requireValidRows = (openScreen: () => void) => () =>
+    rowsError ? setAttemptedAction(attemptedAction ?? 'use') : openScreen();
+
+  const saveMeal = useSinglePress(async () => {
+    setAttemptedAction('save');
+    if (nameError) nameRef.current?.focus();
+    if (nameError || rowsError) return false;
+    const id = saved?.id ?? newId();
+    const meal = mealFromDraft(
+      atomStore.get(atoms.draft),
+      atomStore.get(atoms.rows),
+      id,
+      saved?.createdAt ?? instantOf(now()),
+    );
+    return closeOnSuccess(await meals.put(id, meal));
+  });
 
   return {
-    draft,
+    mealName,
     saved,
-    tally,
     nameRef,
-    nameProblem: tried === 'save' && 'problem' in name ? name.problem : null,
-    problem: tried && problem,
-    rename: (typed: string) => editor.change({ name: typed }),
-    log: whenServable(() =>
+    nameError: attemptedAction === 'save' ? nameError : null,
+    rowsError: attemptedAction && rowsError,
+    saveMeal,
+    renameMeal: (name: string) => editor.change({ name }),
+    deleteMeal: async () =>
+      closeOnSuccess(!!saved && (await meals.remove(saved))),
+    openLogOptions: requireValidRows(() =>
       navigation.navigate('LogMeal', { mealId, from: 'builder' }),
     ),
-    cook: whenServable(() => navigation.navigate('Cook', { mealId })),
-    remove: async () => finishIf(!!saved && (await meals.remove(saved))),
-
-    save: useSinglePress(async () => {
-      setTried('save');
-      if ('problem' in name) nameRef.current?.focus();
-      if (problem || 'problem' in name) return false;
-      const id = saved?.id ?? newId();
-      return finishIf(
-        await meals.put(
-          id,
-          mealFromDraft(draft, rows, id, saved?.createdAt ?? instantOf(now())),
-        ),
-      );
-    }),
+    openCookScreen: requireValidRows(() =>
+      navigation.navigate('Cook', { mealId }),
+    ),
   };
 }

@@ -23,7 +23,7 @@ export function useMealDraft(mealId: string) {
   const helpings = useMemo(() => helpingsInRows(rows), [rows]);
   return {
     saved: useAtomValue(atoms.saved),
-    isUnsaved: useAtomValue(atoms.untouched) !== draft,
+
     draft,
     rows,
     helpings,

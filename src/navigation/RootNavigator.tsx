@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/stack';
 import { useSetAtom } from 'jotai';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { screenLayer } from '@/components/navigation/screenLayer';
 import { useLayout } from '@/hooks/useLayout';
 import { BarcodeScanScreen } from '@/screens/foods/BarcodeScanScreen';
@@ -44,6 +44,14 @@ const PAGE_TITLE = {
     options?.title ? `${options.title} · Gramsmith` : 'Gramsmith',
 };
 
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without it a browser scrolls the whole page, including the footer.
+  cardStyle: { flex: 1 },
+  // A browser would lay out a hidden screen again on each return to it.
+  ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
+};
+
 /** Sheets and dialogs draw their own scrim over the screen beneath. */
 const OVERLAID: StackNavigationOptions = {
   presentation: 'transparentModal',
@@ -72,7 +80,7 @@ export function RootNavigator({ startsAtToday }: { startsAtToday: boolean }) {
       initialState={startsAtToday ? AT_TODAY : undefined}>
       <Stack.Navigator
         screenLayout={screenLayer}
-        screenOptions={{ headerShown: false, cardStyle: styles.card }}>
+        screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group screenOptions={isWide ? OVERLAID : undefined}>
           <Stack.Screen
@@ -167,8 +175,3 @@ export function RootNavigator({ startsAtToday }: { startsAtToday: boolean }) {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  // Without it a browser scrolls the whole page, footers and all.
-  card: { flex: 1 },
-});

@@ -95,3 +95,17 @@ test('deleting a food leaves its entry and its saved meal intact', async ({
   await app.openTab('My Meals');
   await expect(app.getGroup('Chicken only')).toContainText('P 31 C 0 F 3.6');
 });
+
+test('deleting by swipe leaves the next entry’s row closed', async ({
+  app,
+}) => {
+  await app.clickButton('Add food to Breakfast');
+  await app.clickButton(`Add 100 g of ${CHICKEN.name}`);
+  await app.clickButton('Done');
+  await expect(app.getRow(CHICKEN.name)).toHaveCount(2);
+  await app.dragElement(app.getRow(CHICKEN.name).first(), SWIPE_LEFT);
+  await app.clickButton('Delete');
+
+  await expect(app.getButton('Delete')).toBeHidden();
+  await expect(app.getRow(CHICKEN.name)).toBeInViewport({ ratio: 1 });
+});

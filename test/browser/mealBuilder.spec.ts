@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { CHICKEN, OIL, RICE, serveByAmount } from '../support/foods';
 import {
   buildDriverMealRecord,
@@ -237,4 +238,25 @@ test.describe('with a driver meal open', () => {
 
     await expect.poll(() => events.jsonValue()).toEqual(['request', 'release']);
   });
+});
+
+test('the last food of a 30-food meal can be scrolled to and edited', async ({
+  app,
+  signInWithRecords,
+}) => {
+  const portions = [
+    ...range(29).map(() => serveByAmount(OIL, 1)),
+    serveByAmount(CHICKEN, 100),
+  ];
+  await signInWithRecords([buildMealRecord('Long meal', portions)]);
+  await openSavedMeal(app, 'Long meal');
+  await expect(async () => {
+    await app.getButton('Add food').scrollIntoViewIfNeeded();
+    await app
+      .getField('Amount', app.getGroup(CHICKEN.name))
+      .fill('200', { timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await app.clickButton('Save');
+
+  await expect(app.getGroup('Long meal')).toContainText('P 62 ');
 });

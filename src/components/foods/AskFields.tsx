@@ -51,7 +51,7 @@ export function AskFields({
   problem,
   onSubmit,
 }: AskFieldsProps & { problem: string | null; onSubmit(): unknown }) {
-  const [selectionTurn, setSelectionTurn] = useState(0);
+  const [focusKey, setSelectionTurn] = useState(0);
   const { mode } = form;
   const lacking = MACROS.filter(macro => !canDrive(food, macro));
   const rests = tallies.flatMap(({ name, target, actual }) => {
@@ -82,7 +82,7 @@ export function AskFields({
           ]}
           onChange={chosen => {
             onChange(withMode(food, form, chosen));
-            setSelectionTurn(selectionTurn + 1);
+            setSelectionTurn(focusKey + 1);
           }}
         />
         {lacking.map(macro => (
@@ -96,7 +96,7 @@ export function AskFields({
             {...askFieldProps(mode)}
             value={form.text}
             isWrong={problem !== null}
-            selectionTurn={selectionTurn}
+            focusKey={focusKey}
             onChangeText={text => onChange(withText(form, text))}
             onSubmit={onSubmit}
           />

@@ -20,21 +20,21 @@ interface Props {
   food: FoodSnapshot;
   unit: string;
   /** Drawn alone, in place of the labelled box. */
-  face?: ReactNode;
+  valueElement?: ReactNode;
   /** With a lesson when the food had to be taught this unit. */
   onPick(unit: string, lesson?: UnitLesson): unknown;
 }
 
 /** Offers every unit, and asks on the spot about one that can't be converted. */
-export function UnitPicker({ label, food, unit, face, onPick }: Props) {
+export function UnitPicker({ label, food, unit, valueElement, onPick }: Props) {
   const [asking, setAsking] = useState<string | null>(null);
   return (
     <>
       <Select
         label={label}
-        labelHidden={!!face}
-        bare={!!face}
-        face={face}
+        labelHidden={!!valueElement}
+        borderless={!!valueElement}
+        valueElement={valueElement}
         value={unit}
         options={unitOptions(food, unit)}
         onChange={picked =>

@@ -85,7 +85,7 @@ export function WeightSheet({ food, picked, onAnswer, onClose }: Props) {
           label="Unit name"
           placeholder="slice, scoop, bar…"
           autoCapitalize="none"
-          selectionTurn={0}
+          focusKey={0}
           problem={hasTried && 'problem' in name ? name.problem : null}
           {...typing('name')}
         />
@@ -95,7 +95,7 @@ export function WeightSheet({ food, picked, onAnswer, onClose }: Props) {
           key={key}
           label={label}
           suffix={byReference ? undefined : 'g'}
-          selectionTurn={index === 0 && !isNamed ? 0 : undefined}
+          focusKey={index === 0 && !isNamed ? 0 : undefined}
           problem={hasTried ? numberProblem(typed[key], AMOUNT_RULE) : null}
           {...DECIMAL_KEYS}
           {...typing(key)}

@@ -3,6 +3,7 @@ import { Icon, type IconName } from '@/components/layout/Icon';
 import { Text } from '@/components/layout/Text';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, radius, size, space } from '@/theme';
+import { memoizeControl } from './memoizeControl';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -13,7 +14,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   isBusy?: boolean;
 }
 
-export function ActionButton({
+function ActionButtonView({
   label,
   kind = 'solid',
   icon,
@@ -51,6 +52,8 @@ export function ActionButton({
     </Touchable>
   );
 }
+
+export const ActionButton = memoizeControl(ActionButtonView, 'onPress');
 
 const boxed = {
   minHeight: size.control,

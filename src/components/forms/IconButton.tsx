@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { colors, radius, size, type Tone } from '@/theme';
+import { memoizeControl } from './memoizeControl';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -10,7 +11,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   tinted?: boolean;
 }
 
-export function IconButton({
+function IconButtonView({
   icon,
   label,
   tinted,
@@ -29,6 +30,8 @@ export function IconButton({
     </Touchable>
   );
 }
+
+export const IconButton = memoizeControl(IconButtonView, 'onPress');
 
 const styles = StyleSheet.create({
   round: {

@@ -2,12 +2,46 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
 import { colors, radius, size, space, type Tone } from '@/theme';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
+
+interface SegmentProps {
+  label: string;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+function SegmentView({
+  label,
+  tone = 'action',
+  disabled,
+  isSelected,
+  onPress,
+}: SegmentProps & { isSelected: boolean; onPress(): void }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+      style={[
+        styles.segment,
+        isSelected && styles.selected,
+        disabled && styles.disabled,
+      ]}>
+      <Text variant="smallStrong" tone={isSelected ? tone : 'text'}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const Segment = memoizeControl(SegmentView, 'onPress');
 
 interface Props<T> {
   label: string;
   value: T | null;
-  options: { value: T; label: string; tone?: Tone; disabled?: boolean }[];
+  options: (SegmentProps & { value: T })[];
   onChange(value: T): void;
 }
 
@@ -18,37 +52,23 @@ export function Segments<T>({ label, value, options, onChange }: Props<T>) {
       aria-label={label}
       gap="none"
       wraps
-      style={styles.well}>
-      {options.map(option => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isChosen}
-            disabled={option.disabled}
-            onPress={() => {
-              onChange(option.value);
-            }}
-            style={[
-              styles.segment,
-              isChosen && styles.chosen,
-              option.disabled && styles.disabled,
-            ]}>
-            <Text
-              variant="smallStrong"
-              tone={isChosen ? (option.tone ?? 'action') : 'text'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      style={styles.track}>
+      {options.map(({ value: optionValue, ...segmentProps }) => (
+        <Segment
+          key={segmentProps.label}
+          {...segmentProps}
+          isSelected={optionValue === value}
+          onPress={() => {
+            onChange(optionValue);
+          }}
+        />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  well: {
+  track: {
     padding: 2,
     borderRadius: radius.control + 2,
     backgroundColor: colors.well,
@@ -62,7 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
   },
-  chosen: {
+  selected: {
     backgroundColor: colors.page,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.18)',
   },

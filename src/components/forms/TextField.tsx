@@ -8,6 +8,7 @@ import {
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Icon, type IconName } from '@/components/layout/Icon';
 import { Text } from '@/components/layout/Text';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { colors, size, type } from '@/theme';
 import { FieldShell, type FieldProps } from './FieldShell';
 import { selectText } from './selectText';
@@ -21,8 +22,13 @@ export interface TextFieldProps
   /** Enter, or the keyboard's own key. */
   onSubmit?(): unknown;
   /** Focuses the field with its text selected: at first, and whenever this number changes. */
-  selectionTurn?: number;
-  ref?: Ref<Pick<TextInput, 'focus'>>;
+  focusKey?: number;
+  ref?: Ref<TextFieldHandle>;
+}
+
+export interface TextFieldHandle {
+  focus(): void;
+  focusAndSelect(): void;
 }
 
 export function TextField({
@@ -35,24 +41,30 @@ export function TextField({
   suffix,
   large,
   onSubmit,
-  selectionTurn,
+  focusKey,
   ref,
   ...input
 }: TextFieldProps) {
   const [isFocused, setFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  const selectedTurn = useRef<number>(undefined);
+  const appliedFocusKey = useRef<number>(undefined);
+
+  const focusAndSelect = useStableCallback(() => {
+    if (!inputRef.current) return;
+    inputRef.current.focus();
+    selectText(inputRef.current, input.value.length);
+  });
+
   useImperativeHandle(
     ref,
-    () => ({ focus: () => inputRef.current?.focus() }),
-    [],
+    () => ({ focus: () => inputRef.current?.focus(), focusAndSelect }),
+    [focusAndSelect],
   );
 
   useEffect(() => {
-    if (selectionTurn === selectedTurn.current || !inputRef.current) return;
-    selectedTurn.current = selectionTurn;
-    inputRef.current.focus();
-    selectText(inputRef.current, input.value.length);
+    if (focusKey === appliedFocusKey.current) return;
+    appliedFocusKey.current = focusKey;
+    focusAndSelect();
   });
 
   return (
@@ -67,7 +79,7 @@ export function TextField({
         cursorColor={colors.action}
         autoComplete="off"
         // Inside a Modal, focus() fails until the field is attached to a window; autoFocus waits for that.
-        autoFocus={selectionTurn !== undefined}
+        autoFocus={focusKey !== undefined}
         blurOnSubmit={!onSubmit}
         onSubmitEditing={() => onSubmit?.()}
         {...input}

@@ -49,7 +49,7 @@ export function GoalFields({
           label={MACRO_LABELS[macro]}
           placeholder={optional ? 'No goal' : undefined}
           suffix="g"
-          selectionTurn={autoFocus && index === 0 ? 0 : undefined}
+          focusKey={autoFocus && index === 0 ? 0 : undefined}
           onSubmit={onSubmit}
           {...DECIMAL_KEYS}
         />

@@ -1,156 +1,134 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
-import { IconButton } from '@/components/forms/IconButton';
-import { MenuSheet } from '@/components/modals/MenuSheet';
-import { useDragGuard } from '@/hooks/useDragGuard';
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type CellRendererProps,
+} from 'react-native';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { space } from '@/theme';
-import { Column } from './Stacks';
+import { SCROLL_PROPS } from './Body';
+import {
+  DraggableRow,
+  type NamedItem,
+  type RenderDraggableItem,
+} from './DraggableRow';
 
-interface RowProps {
-  name: string;
-  isFirst: boolean;
-  isLast: boolean;
-  onHeight(height: number): void;
-  onDrop(distance: number): void;
-  onStep(by: number): unknown;
-  children(handle: ReactNode): ReactNode;
-}
+const DraggedIndexContext = createContext<number | null>(null);
 
-function DraggableRow({
-  name,
-  isFirst,
-  isLast,
-  onHeight,
-  onDrop,
-  onStep,
+/** Draws the dragged row above its neighbours. */
+function ListCell({
+  index,
+  style,
+  onLayout,
   children,
-}: RowProps) {
-  const [hasMenu, setHasMenu] = useState(false);
-  const drag = useDragGuard();
-  const offset = useSharedValue(0);
-  const lifted = useAnimatedStyle(() => ({
-    zIndex: offset.value === 0 ? 0 : 1,
-    opacity: offset.value === 0 ? 1 : 0.9,
-    transform: [{ translateY: offset.value }],
-  }));
-  const pan = usePanGesture({
-    runOnJS: true,
-    activeOffsetY: [-4, 4],
-    onActivate: drag.start,
-    onUpdate: event => offset.set(event.translationY),
-    onDeactivate: event => {
-      offset.set(0);
-      drag.end();
-      if (!event.canceled) onDrop(event.translationY);
-    },
-  });
-
+}: CellRendererProps<NamedItem>) {
+  const isDragged = useContext(DraggedIndexContext) === index;
   return (
-    <Animated.View
-      style={lifted}
-      onLayout={event => onHeight(event.nativeEvent.layout.height)}>
-      {children(
-        <GestureDetector gesture={pan}>
-          <View collapsable={false} style={styles.handle}>
-            <IconButton
-              icon="menu"
-              tone="quiet"
-              label={`Reorder ${name}`}
-              onPress={drag.unlessDragged(() => setHasMenu(true))}
-            />
-          </View>
-        </GestureDetector>,
-      )}
-      {hasMenu && (
-        <MenuSheet
-          title={name}
-          onClose={() => setHasMenu(false)}
-          items={[
-            !isFirst && {
-              icon: 'arrow-up',
-              title: 'Move up',
-              onPress: () => onStep(-1),
-            },
-            !isLast && {
-              icon: 'arrow-down',
-              title: 'Move down',
-              onPress: () => onStep(1),
-            },
-            isFirst &&
-              isLast && {
-                icon: 'info',
-                title: 'Add another to change the order',
-              },
-          ]}
-        />
-      )}
-    </Animated.View>
+    <View onLayout={onLayout} style={[style, isDragged && styles.dragged]}>
+      {children}
+    </View>
   );
 }
 
-interface Props<T> {
-  items: readonly T[];
-  onReorder(items: T[]): unknown;
-  /** The handle drags the row, and when pressed offers the same as buttons. */
-  renderItem(item: T, handle: ReactNode): ReactNode;
+/** A dragged row passes each neighbour that it covers by more than half. */
+function getDropIndex(
+  rowHeights: number[],
+  fromIndex: number,
+  offsetY: number,
+): number {
+  const neighbourHeights =
+    offsetY > 0
+      ? rowHeights.slice(fromIndex + 1)
+      : rowHeights.slice(0, fromIndex).reverse();
+  let remainingDistance = Math.abs(offsetY);
+  let dropIndex = fromIndex;
+  for (const height of neighbourHeights) {
+    if (remainingDistance <= height / 2) break;
+    dropIndex += Math.sign(offsetY);
+    remainingDistance -= height;
+  }
+  return dropIndex;
 }
 
-export function ReorderList<T extends { id: string; name: string }>({
+interface Props<Item> {
+  items: readonly Item[];
+  header?: ReactElement;
+  footer: ReactElement;
+  emptyState: ReactElement;
+  renderItem: RenderDraggableItem<Item>;
+  onReorder(items: Item[]): unknown;
+}
+
+/** A virtualized, scrolling list whose rows can be reordered. */
+export function ReorderList<Item extends NamedItem>({
   items,
-  onReorder,
+  header,
+  footer,
+  emptyState,
   renderItem,
-}: Props<T>) {
-  const heights = useRef(new Map<string, number>());
+  onReorder,
+}: Props<Item>) {
+  const heightsById = useRef(new Map<string, number>());
+  const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
 
-  function move(from: number, to: number) {
-    const moved = [...items];
-    moved.splice(to, 0, ...moved.splice(from, 1));
-    return from === to || onReorder(moved);
-  }
+  const saveHeight = useStableCallback((itemId: string, height: number) =>
+    heightsById.current.set(itemId, height + space.ms),
+  );
 
-  /** A row passes each neighbour that it covers more than half of. */
-  function placeAfterDrag(from: number, distance: number): number {
-    const direction = Math.sign(distance);
-    let left = Math.abs(distance);
-    let to = from;
-    for (
-      let next = items[to + direction];
-      next && left > 0;
-      next = items[to + direction]
-    ) {
-      const height = (heights.current.get(next.id) ?? 0) + space.ms;
-      if (left > height / 2) to += direction;
-      left -= height;
-    }
-    return to;
-  }
+  const moveItem = useStableCallback((fromIndex: number, toIndex: number) => {
+    if (fromIndex === toIndex) return;
+    const reordered = [...items];
+    reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+    onReorder(reordered);
+  });
+
+  const dropItem = useStableCallback((fromIndex: number, offsetY: number) => {
+    const rowHeights = items.map(
+      item => heightsById.current.get(item.id) ?? Infinity,
+    );
+    moveItem(fromIndex, getDropIndex(rowHeights, fromIndex, offsetY));
+  });
 
   return (
-    <Column gap="ms">
-      {items.map((item, index) => {
-        const { id, name } = item;
-        return (
+    <DraggedIndexContext value={draggedIndex}>
+      <FlatList
+        {...SCROLL_PROPS}
+        data={items}
+        initialNumToRender={6}
+        windowSize={3}
+        // On Android, clipping a row blurs its text field.
+        removeClippedSubviews={false}
+        CellRendererComponent={ListCell}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.section}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.section}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item, index }) => (
           <DraggableRow
-            key={id}
-            name={name}
-            isFirst={index === 0}
+            item={item}
+            index={index}
             isLast={index === items.length - 1}
-            onHeight={height => heights.current.set(id, height)}
-            onDrop={distance => move(index, placeAfterDrag(index, distance))}
-            onStep={by => move(index, index + by)}>
-            {handle => renderItem(item, handle)}
-          </DraggableRow>
-        );
-      })}
-    </Column>
+            renderItem={renderItem}
+            onMeasure={saveHeight}
+            onDragStart={setDraggedIndex}
+            onDrop={dropItem}
+            onMove={moveItem}
+          />
+        )}
+      />
+    </DraggedIndexContext>
   );
 }
 
 const styles = StyleSheet.create({
-  handle: { justifyContent: 'center' },
+  dragged: { zIndex: 1 },
+  section: { gap: space.ms },
 });

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/theme';
 import { SCROLL_PROPS } from './Body';
 
-/** A wide screen's two columns. They scroll apart, so that the totals stay in sight. */
+/** A wide screen's two columns. `children` must scroll by themselves; `side` scrolls separately. */
 export function TwoPanes({
   side,
   sideWidth,
@@ -15,9 +15,7 @@ export function TwoPanes({
 }) {
   return (
     <View style={styles.panes}>
-      <ScrollView {...SCROLL_PROPS} style={styles.main}>
-        {children}
-      </ScrollView>
+      <View style={styles.main}>{children}</View>
       <ScrollView
         {...SCROLL_PROPS}
         style={[styles.side, { width: sideWidth + 2 * space.md }]}>

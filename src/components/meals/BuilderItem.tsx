@@ -36,11 +36,15 @@ interface Props {
   mealId: string;
   itemId: string;
   handle: ReactNode;
-  /** The amount before Fit to goal. */
-  was: number | undefined;
+  amountBeforeFit: number | undefined;
 }
 
-export function BuilderItem({ mealId, itemId, handle, was }: Props) {
+export function BuilderItem({
+  mealId,
+  itemId,
+  handle,
+  amountBeforeFit,
+}: Props) {
   const row = useDraftRow(mealId, itemId);
   const editor = useDraftEditor(mealId);
   const { library, teach } = useFoods();
@@ -111,7 +115,7 @@ export function BuilderItem({ mealId, itemId, handle, was }: Props) {
           value={form.mode}
           options={MODES}
           tone={tone}
-          face={
+          valueElement={
             <Text aria-hidden variant="smallStrong" tone={tone}>
               {MODE_LABELS[form.mode]}
             </Text>
@@ -124,7 +128,7 @@ export function BuilderItem({ mealId, itemId, handle, was }: Props) {
             label="Measure in"
             food={food}
             unit={unit}
-            face={
+            valueElement={
               <Text variant="title">
                 {helping
                   ? formatAmount(helping.serving.amount, unit)
@@ -139,11 +143,12 @@ export function BuilderItem({ mealId, itemId, handle, was }: Props) {
       {helping && (
         <Row spread wraps>
           <MacroLine macros={helping.serving} />
-          {was !== undefined && was !== helping.serving.amount && (
-            <Text variant="small" tone="quiet">
-              was {formatAmount(was, unit)}
-            </Text>
-          )}
+          {amountBeforeFit !== undefined &&
+            amountBeforeFit !== helping.serving.amount && (
+              <Text variant="small" tone="quiet">
+                was {formatAmount(amountBeforeFit, unit)}
+              </Text>
+            )}
         </Row>
       )}
     </Card>

@@ -59,7 +59,7 @@ export function MealGoalCard({ mealId, fit, onCook }: Props) {
           kind="outline"
           icon="target"
           label="Fit to goal"
-          onPress={fit.fit}
+          onPress={fit.applyFit}
         />
         <ActionButton
           kind="outline"
@@ -68,23 +68,23 @@ export function MealGoalCard({ mealId, fit, onCook }: Props) {
           onPress={onCook}
         />
       </Columns>
-      <Problem message={fit.problem} />
-      {fit.before && (
+      <Problem message={fit.result?.error} />
+      {fit.result?.rowsBeforeFit && (
         <Column role="status" gap="xs">
           <Row gap="md" spread>
             <MacroLine
               before="Before"
-              macros={totalOfHelpings(helpingsInRows(fit.before))}
+              macros={totalOfHelpings(helpingsInRows(fit.result.rowsBeforeFit))}
             />
             <ActionButton
               kind="link"
               icon="rotate-ccw"
               label="Undo"
               aria-label="Undo fit"
-              onPress={fit.undo}
+              onPress={fit.undoFit}
             />
           </Row>
-          {fit.unreached.map(message => (
+          {fit.result.hints?.map(message => (
             <Hint key={message}>{message}</Hint>
           ))}
         </Column>

@@ -30,12 +30,7 @@ function RenameSheet({ meal, onClose }: { meal: SavedMeal; onClose(): void }) {
       onClose={onClose}
       footer={<ActionButton label="Rename" onPress={submit} />}>
       <FormProvider {...form}>
-        <FormField
-          name="name"
-          label="Name"
-          selectionTurn={0}
-          onSubmit={submit}
-        />
+        <FormField name="name" label="Name" focusKey={0} onSubmit={submit} />
       </FormProvider>
     </Sheet>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { firstFreeDay, FREE_HISTORY_DAYS } from '@domain/caps';
 import type { DayLog } from '@domain/dayLog';
 import { shiftDay } from '@domain/days';
@@ -11,7 +12,7 @@ import { useIsPremium } from '@/hooks/useProfile';
 import { useAppNavigation } from '@/navigation/routes';
 import { SlotCard } from './SlotCard';
 
-export function DayEntries({ log: { day, entries, slots } }: { log: DayLog }) {
+function DayEntriesView({ log: { day, entries, slots } }: { log: DayLog }) {
   const navigation = useAppNavigation();
   const today = useToday();
   const premium = useIsPremium();
@@ -61,3 +62,5 @@ export function DayEntries({ log: { day, entries, slots } }: { log: DayLog }) {
     </Column>
   );
 }
+
+export const DayEntries = memo(DayEntriesView);

@@ -1,7 +1,6 @@
-import { isEqual } from 'es-toolkit';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay, weekOf, type Day } from '@domain/days';
+import { memoizeControl } from '@/components/forms/memoizeControl';
 import { Touchable } from '@/components/forms/Touchable';
 import { Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
@@ -55,7 +54,7 @@ function DayStripView({
   );
 }
 
-export const DayStrip = memo(DayStripView, isEqual);
+export const DayStrip = memoizeControl(DayStripView, 'onPress');
 
 const styles = StyleSheet.create({
   day: {

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { memo, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -39,22 +39,27 @@ function SwipeableEntry({ entry }: { entry: Entry }) {
   const navigation = useAppNavigation();
   const drag = useDragGuard();
   // Hidden buttons would still take keyboard focus, so they exist only while revealed.
-  const [isRevealed, setRevealed] = useState(false);
-  const edit = () =>
+  const [swipedEntryId, setSwipedEntryId] = useState<string | null>(null);
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  useLayoutEffect(() => {
+    // The open row has been reused for another entry.
+    if (swipedEntryId === null || swipedEntryId === entry.id) return;
+    swipeable.current?.reset();
+    setSwipedEntryId(null);
+  }, [swipedEntryId, entry.id]);
+
+  const openEditor = () =>
     navigation.navigate('EntryEditor', { day: entry.date, entryId: entry.id });
 
-  const renderActions = (
-    _progress: unknown,
-    _offset: unknown,
-    row: SwipeableMethods,
-  ) => (
+  const renderActions = () => (
     <View style={styles.actions}>
-      {isRevealed && (
+      {swipedEntryId === entry.id && (
         <SwipeActions
           entry={entry}
           onEdit={() => {
-            row.close();
-            edit();
+            swipeable.current?.close();
+            openEditor();
           }}
         />
       )}
@@ -63,22 +68,23 @@ function SwipeableEntry({ entry }: { entry: Entry }) {
 
   return (
     <Swipeable
+      ref={swipeable}
       overshootRight={false}
       rightThreshold={space.xl}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => {
         drag.start();
-        setRevealed(true);
+        setSwipedEntryId(entry.id);
       }}
       onSwipeableCloseStartDrag={drag.start}
       onSwipeableWillOpen={drag.end}
       onSwipeableWillClose={drag.end}
-      onSwipeableClose={() => setRevealed(false)}
+      onSwipeableClose={() => setSwipedEntryId(null)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.front}>
       <Touchable
         accessibilityHint="Edits or deletes this entry"
-        onPress={drag.unlessDragged(edit)}
+        onPress={drag.unlessDragged(openEditor)}
         style={styles.row}>
         <PortionLine food={entry.food} serving={entry} unit={entry.unit} />
       </Touchable>

@@ -5,6 +5,7 @@ import { dayName } from '@domain/days';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ChoiceRow } from '@/components/forms/ChoiceRow';
 import { fieldBox } from '@/components/forms/FieldShell';
+import { memoizeControl } from '@/components/forms/memoizeControl';
 import { Touchable } from '@/components/forms/Touchable';
 import { Icon } from '@/components/layout/Icon';
 import { Column, Row } from '@/components/layout/Stacks';
@@ -16,7 +17,7 @@ import { space } from '@/theme';
 import { WeekPicker } from './WeekPicker';
 
 /** Shows where an entry goes, and changes its day and slot. */
-export function PlaceButton({
+function PlaceButtonView({
   place,
   onChange,
 }: {
@@ -68,6 +69,8 @@ export function PlaceButton({
     </>
   );
 }
+
+export const PlaceButton = memoizeControl(PlaceButtonView, 'onChange');
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: space.xs },

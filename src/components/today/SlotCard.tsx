@@ -82,8 +82,9 @@ function SlotCardView({ day, slot, dayBefore }: Props) {
         {(isFilled || hasGoal(target)) && <MacroBars tally={slot} />}
       </Column>
 
-      {entries.map(entry => (
-        <EntryRow key={entry.id} entry={entry} />
+      {/* Keyed by index: a swipeable row is expensive to mount, so switching days reuses it. */}
+      {entries.map((entry, index) => (
+        <EntryRow key={index} entry={entry} />
       ))}
 
       <Row gap="lg" wraps style={styles.links}>

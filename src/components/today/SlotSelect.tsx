@@ -27,8 +27,8 @@ export function SlotSelect({
     <Select
       label="Meal"
       labelHidden={asHeading}
-      bare={asHeading}
-      face={
+      borderless={asHeading}
+      valueElement={
         asHeading ? (
           <Heading level={1} variant="strong" numberOfLines={2}>
             {title}

@@ -90,7 +90,7 @@ function FoodEditor({
         <FormField
           name="name"
           label="Name"
-          selectionTurn={food.name ? undefined : 0}
+          focusKey={food.name ? undefined : 0}
           onSubmit={submit}
         />
         <FormField name="brand" label="Brand (optional)" onSubmit={submit} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Helping } from '@domain/entries';
 import { hasGoal } from '@domain/macros';
@@ -13,6 +13,7 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { fieldBox } from '@/components/forms/FieldShell';
 import { IconButton } from '@/components/forms/IconButton';
 import { SearchField } from '@/components/forms/SearchField';
+import type { TextFieldHandle } from '@/components/forms/TextField';
 import { Heading } from '@/components/layout/Heading';
 import { Column, Row } from '@/components/layout/Stacks';
 import { LeftLine } from '@/components/macros/LeftLine';
@@ -35,7 +36,7 @@ export function FoodSearchScreen({
   const { cache, openingForm } = useFoods();
   const isKeyboardVisible = useKeyboardVisible();
   const [query, setQuery] = useState('');
-  const [addedCount, setAddedCount] = useState(0);
+  const searchField = useRef<TextFieldHandle>(null);
   const { words, quantity } = splitSearch(query);
   const { sections, online, isLoading, hasFailed, retry } = useFoodSearch(
     words,
@@ -53,7 +54,7 @@ export function FoodSearchScreen({
   });
 
   const addFood = useStableCallback(async (food: Food, portion: Helping) => {
-    setAddedCount(count => count + 1);
+    searchField.current?.focusAndSelect();
     const [added] = await Promise.all([add(portion), cache(food)]);
     return added;
   });
@@ -97,7 +98,8 @@ export function FoodSearchScreen({
               <SearchField
                 label="Search foods"
                 value={query}
-                selectionTurn={addedCount}
+                ref={searchField}
+                focusKey={0}
                 onChangeText={setQuery}
                 onSubmit={() => firstFood && openFood(firstFood)}
               />

@@ -1,6 +1,5 @@
 import { hasGoal } from '@domain/macros';
 import { NEW_MEAL } from '@domain/meals/draft';
-import { Blank } from '@/components/feedback/Blank';
 import { Problem } from '@/components/feedback/Problem';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { IconButton } from '@/components/forms/IconButton';
@@ -16,20 +15,24 @@ import { useDraftFit } from '@/hooks/useDraftFit';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { useMealBuilder } from '@/hooks/useMealBuilder';
+import { useMealDraft } from '@/hooks/useMealDraft';
 import { useIsReadOnlyMeal } from '@/hooks/useMeals';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function MealBuilderScreen({
-  route,
-  navigation,
-}: ScreenProps<'MealBuilder'>) {
+function RemainingMacros({ mealId }: { mealId: string }) {
+  const { tally } = useMealDraft(mealId);
+  return (
+    hasGoal(tally.target) && <LeftLine label="Left in the meal" tally={tally} />
+  );
+}
+
+export function MealBuilderScreen({ route }: ScreenProps<'MealBuilder'>) {
   const { mealId } = route.params;
   const { isWide } = useLayout();
   const isKeyboardVisible = useKeyboardVisible();
   const builder = useMealBuilder(mealId);
   const fit = useDraftFit(mealId);
   const isReadOnly = useIsReadOnlyMeal(mealId);
-  const isEmpty = builder.draft.items.length === 0;
 
   const overview = (
     <>
@@ -37,38 +40,19 @@ export function MealBuilderScreen({
       <TextField
         label="Meal name"
         placeholder="Like Prep A"
-        value={builder.draft.name}
-        problem={builder.nameProblem}
+        value={builder.mealName}
+        problem={builder.nameError}
         ref={builder.nameRef}
-        onChangeText={builder.rename}
-        onSubmit={builder.save}
+        onChangeText={builder.renameMeal}
+        onSubmit={builder.saveMeal}
       />
-      <MealGoalCard mealId={mealId} fit={fit} onCook={builder.cook} />
+      <MealGoalCard mealId={mealId} fit={fit} onCook={builder.openCookScreen} />
     </>
   );
-  const foods = (
-    <>
-      {isEmpty ? (
-        <Blank
-          title="No foods yet"
-          message="Add a food and say how much protein, carb or fat you want from it."
-        />
-      ) : (
-        <BuilderItems mealId={mealId} beforeFit={fit.before} />
-      )}
-      <ActionButton
-        kind={isEmpty ? 'outline' : 'plain'}
-        icon="plus"
-        label="Add food"
-        onPress={() => navigation.navigate('FoodSearch', { mealId })}
-      />
-    </>
-  );
-
   return (
     <Screen
       tall
-      isList={isWide}
+      isList
       width={920}
       title={mealId === NEW_MEAL ? 'New meal' : 'Meal builder'}
       action={
@@ -77,36 +61,38 @@ export function MealBuilderScreen({
             icon="trash-2"
             tone="error"
             label="Delete meal"
-            onPress={builder.remove}
+            onPress={builder.deleteMeal}
           />
         )
       }
       footer={
         <>
           {/* On a phone the goal card scrolls out of view while a food is edited. */}
-          {isKeyboardVisible && hasGoal(builder.draft.goal) && (
-            <LeftLine label="Left in the meal" tally={builder.tally} />
-          )}
-          <Problem message={builder.problem} />
+          {isKeyboardVisible && <RemainingMacros mealId={mealId} />}
+          <Problem message={builder.rowsError} />
           <Columns>
             <ActionButton
               kind="outline"
               label="Log to a day"
-              onPress={builder.log}
+              onPress={builder.openLogOptions}
             />
-            <ActionButton label="Save" onPress={builder.save} />
+            <ActionButton label="Save" onPress={builder.saveMeal} />
           </Columns>
         </>
       }>
       {isWide ? (
         <TwoPanes side={overview} sideWidth={320}>
-          {foods}
+          <BuilderItems
+            mealId={mealId}
+            rowsBeforeFit={fit.result?.rowsBeforeFit}
+          />
         </TwoPanes>
       ) : (
-        <>
-          {overview}
-          {foods}
-        </>
+        <BuilderItems
+          mealId={mealId}
+          rowsBeforeFit={fit.result?.rowsBeforeFit}
+          header={overview}
+        />
       )}
     </Screen>
   );

@@ -119,12 +119,7 @@ function SaveSlot({ day, slot }: { day: Day; slot: SlotLog }) {
         </>
       }>
       <FormProvider {...form}>
-        <FormField
-          name="name"
-          label="Name"
-          selectionTurn={0}
-          onSubmit={saveNew}
-        />
+        <FormField name="name" label="Name" focusKey={0} onSubmit={saveNew} />
       </FormProvider>
       <Column gap="none">
         {rows.map(({ entry, helping, isTicked }) => (

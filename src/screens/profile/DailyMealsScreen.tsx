@@ -15,6 +15,7 @@ export function DailyMealsScreen({ navigation }: ScreenProps<'DailyMeals'>) {
   return (
     <Screen
       tall
+      isList
       title="Daily meals"
       footer={
         <>
@@ -28,27 +29,30 @@ export function DailyMealsScreen({ navigation }: ScreenProps<'DailyMeals'>) {
           />
         </>
       }>
-      <DayShares />
-      {slots.length === 0 ? (
-        <Blank
-          title="No daily meals yet"
-          message="Start with one of these, or add your own."
-        />
-      ) : (
-        <ReorderList
-          items={slots}
-          onReorder={reorder}
-          renderItem={(slot, handle) => (
-            <SlotRow
-              slot={slot}
-              handle={handle}
-              isReadOnly={readOnly.has(slot.id)}
-            />
-          )}
-        />
-      )}
-      <SlotSuggestions />
-      <FromTodayHint />
+      <ReorderList
+        items={slots}
+        onReorder={reorder}
+        header={<DayShares />}
+        emptyState={
+          <Blank
+            title="No daily meals yet"
+            message="Start with one of these, or add your own."
+          />
+        }
+        renderItem={(slot, handle) => (
+          <SlotRow
+            slot={slot}
+            handle={handle}
+            isReadOnly={readOnly.has(slot.id)}
+          />
+        )}
+        footer={
+          <>
+            <SlotSuggestions />
+            <FromTodayHint />
+          </>
+        }
+      />
     </Screen>
   );
 }

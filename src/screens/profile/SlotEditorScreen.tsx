@@ -72,7 +72,7 @@ function SlotEditor({ slot }: { slot: PlannedSlot | null }) {
           name="name"
           label="Name"
           placeholder="Like Breakfast"
-          selectionTurn={slot ? undefined : 0}
+          focusKey={slot ? undefined : 0}
           onSubmit={submit}
         />
         <GoalFields

@@ -1,9 +1,10 @@
-import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { shiftDay, type Day } from '@domain/days';
 import { likelySlotId } from '@domain/slots';
 import { SyncLine } from '@/components/feedback/SyncLine';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { SCROLL_PROPS } from '@/components/layout/Body';
 import { Columns } from '@/components/layout/Columns';
 import { Column, Row } from '@/components/layout/Stacks';
 import { TabPage } from '@/components/layout/TabPage';
@@ -15,7 +16,6 @@ import { DaySwitcher } from '@/components/today/DaySwitcher';
 import { useDayLog, usePlace, useToday } from '@/hooks/useDayLog';
 import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/hooks/useServices';
-import { useStableCallback } from '@/hooks/useStableCallback';
 import {
   placeParams,
   useAppNavigation,
@@ -30,14 +30,17 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
   const today = useToday();
   const { day } = usePlace(route.params);
   const log = useDayLog(day);
+  // After a write, the totals paint first and the cards follow.
+  const deferredLog = useDeferredValue(log);
+  const cardsLog = deferredLog?.day === day ? deferredLog : log;
 
   // Taps can come faster than the screen redraws, and each must count.
   const latestDay = useRef(day);
   latestDay.current = day;
-  const showDay = useStableCallback((next: Day) => {
+  function showDay(next: Day) {
     latestDay.current = next;
     navigation.setParams({ day: next === today ? undefined : next });
-  });
+  }
 
   const getDefaultDestination = () =>
     placeParams({ day, slotId: log && likelySlotId(log, now()) });
@@ -73,7 +76,7 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
       {log && <DaySummary tally={log} />}
     </>
   );
-  const entries = log && <DayEntries log={log} />;
+  const entries = cardsLog && <DayEntries log={cardsLog} />;
 
   if (!isWide) {
     return (
@@ -94,7 +97,7 @@ export function TodayScreen({ route }: { route: TabRoute<'Today'> }) {
         </Row>
       }>
       <TwoPanes side={overview} sideWidth={sideWidth}>
-        {entries}
+        <ScrollView {...SCROLL_PROPS}>{entries}</ScrollView>
       </TwoPanes>
     </TabPage>
   );

@@ -5,6 +5,7 @@ import {
   draftOf,
   EMPTY_DRAFT,
   readDraftItem,
+  rowsProblem,
   type DraftItem,
   type DraftRow,
   type MealDraft,
@@ -49,5 +50,18 @@ export const draftAtoms = memoize((mealId: string) => {
     all => all.map(({ item, food }) => ({ id: item.id, name: food.name })),
     isEqual,
   );
-  return { saved, untouched, draft, rows, names };
+  // These rarely change while a quantity is typed, so their readers skip those renders.
+  const mealName = atom(get => get(draft).name);
+  const isUnsaved = atom(get => get(draft) !== get(untouched));
+  const rowsError = atom(get => rowsProblem(get(rows)));
+  return {
+    saved,
+    untouched,
+    draft,
+    rows,
+    names,
+    mealName,
+    isUnsaved,
+    rowsError,
+  };
 });
