@@ -52,6 +52,8 @@ const createPhoneProject = (platform, otherPlatform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // Each worker opens its own PostgreSQL pools.
+  maxWorkers: 2,
   projects: [
     nodeProject,
     createPhoneProject('ios', 'android'),

@@ -153,5 +153,3 @@ export function createFoodLibrary({
     },
   };
 }
-
-export type FoodLibrary = ReturnType<typeof createFoodLibrary>;

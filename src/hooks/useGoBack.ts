@@ -1,9 +1,10 @@
+import { useCallback } from 'react';
 import { useAppNavigation } from '@/navigation/routes';
 
-/** A second tap, while the screen is leaving, does nothing. */
+/** Closes this screen. Does nothing once it is closing, so that a late call can't close the screen beneath. */
 export function useGoBack() {
   const navigation = useAppNavigation();
-  return () => {
+  return useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
-  };
+  }, [navigation]);
 }

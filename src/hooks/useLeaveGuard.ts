@@ -1,4 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useQuestion } from './usePrompts';
 
@@ -8,11 +12,12 @@ import { useQuestion } from './usePrompts';
  */
 export function useLeaveGuard(
   isUnsaved: boolean,
-  mayLeave?: () => Promise<boolean>,
+  confirmLeave?: () => Promise<boolean>,
 ) {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const ask = useQuestion();
-  const isSettled = useRef(false);
+  const isSaved = useRef(false);
 
   const confirmDiscard = async () =>
     (await ask({
@@ -23,11 +28,16 @@ export function useLeaveGuard(
     })) !== null;
 
   usePreventRemove(isUnsaved, async ({ data }) => {
-    if (isSettled.current || (await (mayLeave ?? confirmDiscard)()))
-      navigation.dispatch(data.action);
+    const isConfirmed =
+      isSaved.current || (await (confirmLeave ?? confirmDiscard)());
+    // A save in progress can close the screen while the question is open.
+    const isStillOpen = navigation
+      .getState()
+      ?.routes.some(route => route.key === routeKey);
+    if (isConfirmed && isStillOpen) navigation.dispatch(data.action);
   });
 
   return () => {
-    isSettled.current = true;
+    isSaved.current = true;
   };
 }

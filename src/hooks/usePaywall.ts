@@ -1,12 +1,12 @@
 import { useStore } from 'jotai';
 import { useCallback, useEffect, useState } from 'react';
 import type { ProductId, Purchase } from '@domain/api';
-import { useAppNavigation } from '@/navigation/routes';
 import type { Billing } from '@/services/billing';
 import { messageOf } from '@/services/errors';
 import { isRefusedPurchase } from '@/services/purchases';
 import { premiumAtom } from '@/store/atoms/account';
 import { blockedActionAtom } from '@/store/atoms/prompts';
+import { useGoBack } from './useGoBack';
 import { useLoaded } from './useLoaded';
 import { useIsPremium } from './useProfile';
 import { useAccount, useServices } from './useServices';
@@ -66,13 +66,13 @@ export function useStorePlans() {
 
 /** Leaves the Paywall once the account is premium, and tells the blocked action how it ended. */
 export function useReturnWhenPremium() {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const atoms = useStore();
   const premium = useIsPremium();
 
   useEffect(() => {
-    if (premium) navigation.goBack();
-  }, [navigation, premium]);
+    if (premium) goBack();
+  }, [goBack, premium]);
 
   useEffect(
     () => () => {

@@ -37,5 +37,3 @@ export async function startPostgresServer({
     },
   });
 }
-
-export type PostgresServer = Awaited<ReturnType<typeof startPostgresServer>>;

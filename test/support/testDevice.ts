@@ -35,8 +35,6 @@ export async function launchDevice(
   };
 }
 
-export type TestDevice = Awaited<ReturnType<typeof launchDevice>>;
-
 /** The entries of `day`, as the screens get them. */
 export async function loadEntries(store: DeviceStore, day: Day) {
   await store.loadDays([day]);

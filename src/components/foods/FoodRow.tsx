@@ -47,7 +47,9 @@ function FoodRowView({ food, quickAddForm, onOpen, onAdd }: Props) {
           ) : (
             <MacroLine
               macros={macros}
-              before={amount}
+              before={
+                portion ? <Text variant="smallStrong">{amount}</Text> : amount
+              }
               after={compact([food.brand, sourceLabel(food)]).join(' · ')}
             />
           )}

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { tallyWith } from '@domain/dayLog';
 import type { Helping } from '@domain/entries';
 import { readAsk, unitInUse } from '@domain/forms/askForm';
 import { byMacro } from '@domain/macros';
@@ -12,11 +11,11 @@ import { Column, Row } from '@/components/layout/Stacks';
 import { Text } from '@/components/layout/Text';
 import { MacroLine } from '@/components/macros/MacroLine';
 import { MacroTiles } from '@/components/macros/MacroTiles';
-import { TallyCard } from '@/components/macros/TallyCard';
 import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useSinglePress } from '@/hooks/useSinglePress';
 import { AskFields, type AskFieldsProps } from './AskFields';
 import { ServingCard } from './ServingCard';
+import { ServingPreviews } from './ServingPreviews';
 
 interface Props extends AskFieldsProps {
   title: string;
@@ -107,13 +106,7 @@ export function ServingScreen({
         <Column>
           <ServingCard serving={serving} unit={unit} />
           <MacroTiles macros={macros} />
-          {tallies.map((tally, index) => (
-            <TallyCard
-              key={index}
-              title={`${tally.title} after this`}
-              tally={tallyWith(tally, macros)}
-            />
-          ))}
+          <ServingPreviews tallies={tallies} servingMacros={macros} />
         </Column>
       </Columns>
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardVisible } from '@/hooks/useKeyboardVisible';
 import { useLayout } from '@/hooks/useLayout';
 import { colors, space } from '@/theme';
 import { Column } from './Stacks';
@@ -8,6 +9,7 @@ export interface BodyProps {
   children?: ReactNode;
   /** Fixed above the scrolling content. */
   pinned?: ReactNode;
+  /** Can remount when the keyboard opens, so it must hold no text field. */
   footer?: ReactNode;
   /** `children` scroll by themselves. */
   isList?: boolean;
@@ -21,8 +23,10 @@ export function Body({
   isList,
   notice,
 }: BodyProps & { notice?: ReactNode }) {
+  const { isShort } = useLayout();
+  const isKeyboardVisible = useKeyboardVisible();
   // In landscape, a fixed footer and the keyboard would leave no room for a field.
-  const isFooterInline = useLayout().isShort && !isList;
+  const isFooterInline = isShort && isKeyboardVisible && !isList;
   return (
     <>
       {pinned && <Column style={styles.pinned}>{pinned}</Column>}

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { MACRO_LABELS, MACROS, type Macro, type Macros } from '@domain/macros';
 import { formatNumber } from '@domain/numbers';
 import { Text } from '@/components/layout/Text';
@@ -11,7 +11,7 @@ export const gramsText = (grams: number | null) =>
 
 interface Props {
   macros: Macros;
-  before?: string;
+  before?: ReactNode;
   after?: string;
 }
 
@@ -19,7 +19,8 @@ interface Props {
 export function MacroLine({ macros, before, after }: Props) {
   return (
     <Text variant="small" tone="quiet">
-      {before ? `${before} · ` : ''}
+      {before}
+      {before ? ' · ' : ''}
       {MACROS.map((macro, index) => (
         <Fragment key={macro}>
           {index > 0 && '   '}

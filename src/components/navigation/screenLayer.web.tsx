@@ -5,6 +5,7 @@ import {
   type CSSProperties,
   type ReactElement,
 } from 'react';
+import { useGoBack } from '@/hooks/useGoBack';
 
 const FILL: CSSProperties = {
   display: 'flex',
@@ -32,6 +33,7 @@ function wrapTab(event: KeyboardEvent, layer: HTMLElement): void {
 /** Keeps the keyboard on the top screen, gives focus back, and closes on Escape. */
 function ScreenLayer({ children }: { children: ReactElement }) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const isFocused = useIsFocused();
   const layerRef = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement | null>(null);
@@ -51,14 +53,14 @@ function ScreenLayer({ children }: { children: ReactElement }) {
       if (event.key === 'Tab') wrapTab(event, layer);
       if (event.key === 'Escape' && !event.repeat) {
         // On release, or the same key press would dismiss a question that leaving raises.
-        document.addEventListener('keyup', () => navigation.goBack(), {
+        document.addEventListener('keyup', goBack, {
           once: true,
         });
       }
     };
     document.addEventListener('keydown', onKeyDown, true);
     return () => document.removeEventListener('keydown', onKeyDown, true);
-  }, [isFocused, navigation]);
+  }, [isFocused, navigation, goBack]);
 
   return (
     <div

@@ -122,13 +122,13 @@ export function BarcodeScanScreen({
   return (
     <Screen
       title="Scan a barcode"
-      footer={
+      pinned={
         <Row top>
           <Column fills>
             <TextField
               label="Barcode digits"
               labelHidden
-              placeholder="Or type the digits"
+              placeholder="Scan, or type the digits"
               inputMode="numeric"
               value={typed.text}
               problem={typed.isWrong ? NOT_A_BARCODE : null}

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Helping } from '@domain/entries';
 import { hasGoal } from '@domain/macros';
@@ -27,6 +27,9 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import { addParams, placeParams, type ScreenProps } from '@/navigation/routes';
 import { size } from '@/theme';
 
+/** The sheet opens with this many rows, and renders the rest afterwards. */
+const INITIAL_ROW_COUNT = 8;
+
 export function FoodSearchScreen({
   route,
   navigation,
@@ -42,6 +45,7 @@ export function FoodSearchScreen({
     words,
     place?.slotId ?? null,
   );
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const firstFood = words ? sections[0]?.rows[0]?.food : undefined;
 
   const openFood = useStableCallback(async (food: Food) => {
@@ -141,7 +145,7 @@ export function FoodSearchScreen({
             {title}
           </Heading>
           <Column gap="none">
-            {rows.map(({ food, isRecent }) => (
+            {rows.slice(0, rowLimit).map(({ food, isRecent }) => (
               <FoodRow
                 key={food.id}
                 food={food}

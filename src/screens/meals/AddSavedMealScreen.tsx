@@ -12,6 +12,7 @@ import { SheetScreen } from '@/components/modals/SheetScreen';
 import { SlotSelect } from '@/components/today/SlotSelect';
 import { useDayLog, usePlace } from '@/hooks/useDayLog';
 import { useEntries } from '@/hooks/useEntries';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useAllMeals } from '@/hooks/useMeals';
 import { placeParams, type ScreenProps } from '@/navigation/routes';
 
@@ -19,6 +20,7 @@ export function AddSavedMealScreen({
   route,
   navigation,
 }: ScreenProps<'AddSavedMeal'>) {
+  const goBack = useGoBack();
   const place = usePlace(route.params);
   const log = useDayLog(place.day);
   const hasMeals = useAllMeals().length > 0;
@@ -32,7 +34,7 @@ export function AddSavedMealScreen({
       entriesOfMeal(helpings, place, { mealId: meal.id, multiple: 1 }),
       `Logged ${briefly(meal.name)}`,
     );
-    if (added) navigation.goBack();
+    if (added) goBack();
     return added;
   }
 

@@ -17,6 +17,7 @@ import { SheetScreen } from '@/components/modals/SheetScreen';
 import { SlotSelect } from '@/components/today/SlotSelect';
 import { WeekPicker } from '@/components/today/WeekPicker';
 import { useDayLog, usePlace } from '@/hooks/useDayLog';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useMealDraft } from '@/hooks/useMealDraft';
 import { useMealLogging, type MealToLog } from '@/hooks/useMealLogging';
 import { useHelpings } from '@/hooks/useMeals';
@@ -109,10 +110,8 @@ function LogOptions({ meal, start, onLogged }: Props) {
   );
 }
 
-export function LogMealScreen({
-  route: { params },
-  navigation,
-}: ScreenProps<'LogMeal'>) {
+export function LogMealScreen({ route: { params } }: ScreenProps<'LogMeal'>) {
+  const goBack = useGoBack();
   const { now } = useServices();
   const place = usePlace(params);
   const log = useDayLog(place.day);
@@ -141,7 +140,7 @@ export function LogMealScreen({
         slotId: params.day ? place.slotId : likelySlotId(log, now()),
       }}
       // The builder may hold work that is still to be saved.
-      onLogged={fromBuilder ? () => navigation.goBack() : showDay}
+      onLogged={fromBuilder ? goBack : showDay}
     />
   );
 }

@@ -26,6 +26,7 @@ import { PortionLine } from '@/components/macros/PortionLine';
 import { TotalsCard } from '@/components/meals/TotalsCard';
 import { SheetScreen } from '@/components/modals/SheetScreen';
 import { useDayLog, usePlace } from '@/hooks/useDayLog';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useAllMeals, useMeals, useOwnFoods } from '@/hooks/useMeals';
 import { useServices } from '@/hooks/useServices';
@@ -34,6 +35,7 @@ import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
 
 function SaveSlot({ day, slot }: { day: Day; slot: SlotLog }) {
   const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { now } = useServices();
   const { put } = useMeals();
   const meals = useAllMeals();
@@ -66,7 +68,7 @@ function SaveSlot({ day, slot }: { day: Day; slot: SlotLog }) {
   async function store(mealId: string, meal: Meal) {
     if (problem || !(await put(mealId, meal))) return false;
     allowLeaving();
-    navigation.goBack();
+    goBack();
     return true;
   }
   const saveNew = useSubmit(form, ({ name }) =>

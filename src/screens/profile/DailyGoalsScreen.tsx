@@ -4,13 +4,14 @@ import { FromTodayHint } from '@/components/goals/FromTodayHint';
 import { GoalFields } from '@/components/goals/GoalFields';
 import { Screen } from '@/components/layout/Screen';
 import { useDailyGoalForm } from '@/hooks/useDailyGoal';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import type { ScreenProps } from '@/navigation/routes';
 
-export function DailyGoalsScreen({ navigation }: ScreenProps<'DailyGoals'>) {
+export function DailyGoalsScreen() {
+  const goBack = useGoBack();
   const { form, submit } = useDailyGoalForm(() => {
     allowLeaving();
-    navigation.goBack();
+    goBack();
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   return (

@@ -13,14 +13,15 @@ import { FromTodayHint } from '@/components/goals/FromTodayHint';
 import { GoalFields } from '@/components/goals/GoalFields';
 import { Screen } from '@/components/layout/Screen';
 import { ReadOnlyHint } from '@/components/profile/CapNotes';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLastKnown } from '@/hooks/useLastKnown';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSlots } from '@/hooks/useSlots';
 import { useSubmit } from '@/hooks/useSubmit';
-import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/navigation/routes';
 
 function SlotEditor({ slot }: { slot: PlannedSlot | null }) {
-  const navigation = useAppNavigation();
+  const goBack = useGoBack();
   const { slots, dailyGoal, readOnly, add, edit, retire } = useSlots();
   const others = slots.filter(({ id }) => id !== slot?.id);
   const unassigned = goalLeftIn({
@@ -39,7 +40,7 @@ function SlotEditor({ slot }: { slot: PlannedSlot | null }) {
   function leaveIf(isDone: boolean) {
     if (isDone) {
       allowLeaving();
-      navigation.goBack();
+      goBack();
     }
     return isDone;
   }

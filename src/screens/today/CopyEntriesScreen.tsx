@@ -11,12 +11,11 @@ import { SheetScreen } from '@/components/modals/SheetScreen';
 import { WeekPicker } from '@/components/today/WeekPicker';
 import { useDayLog, usePlace, useToday } from '@/hooks/useDayLog';
 import { useEntries } from '@/hooks/useEntries';
+import { useGoBack } from '@/hooks/useGoBack';
 import type { ScreenProps } from '@/navigation/routes';
 
-export function CopyEntriesScreen({
-  route,
-  navigation,
-}: ScreenProps<'CopyEntries'>) {
+export function CopyEntriesScreen({ route }: ScreenProps<'CopyEntries'>) {
+  const goBack = useGoBack();
   const from = usePlace(route.params);
   const today = useToday();
   const log = useDayLog(from.day);
@@ -41,7 +40,7 @@ export function CopyEntriesScreen({
     const copied =
       !problem &&
       (await copy(slot ? [slot] : log.slots, days, `Copied ${name} ${toDays}`));
-    if (copied) navigation.goBack();
+    if (copied) goBack();
     return copied;
   };
 

@@ -149,5 +149,3 @@ export function createSimulatedDevice(
     },
   };
 }
-
-export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>;
