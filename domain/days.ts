@@ -2,7 +2,7 @@ import {
   addDays,
   addMonths,
   format,
-  isValid,
+  isExists,
   lightFormat,
   parseISO,
   startOfISOWeek,
@@ -18,10 +18,14 @@ export const dayOf = (time: Date | number): Day =>
 /** Noon, because some zones skip midnight when their clocks change. */
 export const noonOf = (day: Day) => parseISO(`${day}T12:00`);
 
-export const isDay = (text: unknown): text is Day =>
-  typeof text === 'string' &&
-  /^(?:19|2\d)\d\d-\d\d-\d\d$/.test(text) &&
-  isValid(noonOf(text));
+const DAY_PATTERN = /^((?:19|2\d)\d\d)-(\d\d)-(\d\d)$/;
+
+export function isDay(text: unknown): text is Day {
+  const match = typeof text === 'string' && DAY_PATTERN.exec(text);
+  if (!match) return false;
+  const [, year, month, dayOfMonth] = match;
+  return isExists(Number(year), Number(month) - 1, Number(dayOfMonth));
+}
 
 export const shiftDay = (day: Day, by: number) =>
   dayOf(addDays(noonOf(day), by));

@@ -1,4 +1,3 @@
-import { isValid, parseISO } from 'date-fns';
 import * as yup from 'yup';
 import { isDay } from '../days';
 import { isStorable, lengthOf } from '../text';
@@ -44,7 +43,10 @@ export const day = () =>
   );
 
 const isInstant = (value: unknown): value is string =>
-  typeof value === 'string' && INSTANT.test(value) && isValid(parseISO(value));
+  typeof value === 'string' &&
+  INSTANT.test(value) &&
+  isDay(value.slice(0, 10)) &&
+  !Number.isNaN(Date.parse(value));
 
 export const instant = () =>
   anyText()
