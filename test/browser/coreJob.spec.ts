@@ -112,7 +112,7 @@ test('40 g of protein from database chicken is 128.9 g, and the entry survives a
   await app.openFoodDetail(ROASTED_BREAST, 'chicken breast');
   await app.setDriverTarget('Protein', '40');
   await app.clickButton('Log 128.9 g');
-  await expect(app.dayTotals).toBeVisible();
+  await app.waitForToday();
   await app.page.reload();
 
   await app.expectMacroLabel(

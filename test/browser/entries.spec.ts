@@ -76,7 +76,8 @@ test('editing a food leaves its entry’s values, also when the amount changes',
   await app.fillFields({ Protein: '50' });
   await app.clickButton('Save food');
   await app.expectMacroLabel(app.page, 'Protein in this serving: 50 g');
-  await app.page.goto('/');
+  await app.clickButton('Back');
+  await app.clickButton('Done');
   await app.getRow(CHICKEN.name).click();
   await app.fillFields({ Amount: '200' });
 

@@ -83,6 +83,7 @@ test('a reload keeps the screen, and the browser’s Back returns to the previou
 }) => {
   await signInWithRecords();
   await app.openFoodDetail('Bananas, raw');
+  await expect(page).toHaveURL(/\/food\//);
   await page.reload();
   await expect(app.getHeading('Bananas, raw')).toBeVisible();
   await page.goBack();

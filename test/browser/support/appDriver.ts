@@ -60,6 +60,12 @@ export function createAppDriver(page: Page, server: TestServer) {
     await getHeading(name).waitFor();
   }
 
+  /** The URL changes shortly after the screen does, and a reload before that would reopen the previous screen. */
+  async function waitForToday() {
+    await dayTotals.waitFor();
+    await expect(page).toHaveURL(url => url.pathname === '/');
+  }
+
   return {
     page,
     servingCard: createRoleGetter('status')('Your serving'),
@@ -81,6 +87,7 @@ export function createAppDriver(page: Page, server: TestServer) {
     fillFields,
     searchFoods,
     openFoodDetail,
+    waitForToday,
     submitSignInForm,
     openTab: (name: string) => createRoleGetter('tab')(name).click(),
     selectOption: (name: string, label: string, scope?: Scope) =>
@@ -101,7 +108,7 @@ export function createAppDriver(page: Page, server: TestServer) {
 
     /** Waits for Today first, so that a pending save finishes before the page unloads. */
     async openDay(offsetDays: number) {
-      await dayTotals.waitFor();
+      await waitForToday();
       await page.goto(`/?day=${getRelativeDay(offsetDays)}`);
     },
 
@@ -135,7 +142,7 @@ export function createAppDriver(page: Page, server: TestServer) {
     async logFood(name: string) {
       await openFoodDetail(name);
       await clickButton('Log 100 g');
-      await dayTotals.waitFor();
+      await waitForToday();
     },
 
     async setDriverTarget(macro: 'Protein' | 'Carbs' | 'Fat', grams: string) {
