@@ -1,7 +1,5 @@
-import { chromium, type Browser } from '@playwright/test';
-import { buildWebApp } from '../dev/server/buildWebApp';
-import { chromiumOptions } from '../dev/server/chromium';
-import { startScratchSite } from '../dev/server/scratchSite';
+import type { Browser } from '@playwright/test';
+import { startReleasePreview, type Site } from '../dev/server/releasePreview';
 import { runCommand } from '../server/command';
 import {
   createAppDriver,
@@ -28,8 +26,6 @@ const OUTPUT_DIRECTORY = 'docs/images';
 const SALMON_NAME = 'Fish, salmon, Atlantic, farmed, cooked, dry heat';
 /** Long enough for a press ripple to fade. */
 const ANIMATION_DELAY_MS = 800;
-
-type Site = Awaited<ReturnType<typeof startScratchSite>>;
 
 function buildSampleRecords() {
   const { records, breakfastId, lunchId } = buildThreeSlots();
@@ -98,9 +94,7 @@ async function capturePhoneScreens(app: AppDriver) {
 }
 
 runCommand(async () => {
-  const webApp = await buildWebApp('web');
-  const site = await startScratchSite(webApp.root);
-  const browser = await chromium.launch(chromiumOptions());
+  const { site, browser, closePreview } = await startReleasePreview();
   try {
     await capturePhoneScreens(
       await openSampleAccount(browser, site, { width: 390, height: 844 }),
@@ -110,8 +104,6 @@ runCommand(async () => {
       'today-desktop',
     );
   } finally {
-    await browser.close();
-    await site.close();
-    await webApp.remove();
+    await closePreview();
   }
 });
